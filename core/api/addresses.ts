@@ -1,0 +1,3 @@
+import type { RouteTable } from "./route-spec.ts";
+
+export const addressRoutes = {} satisfies RouteTable;

@@ -1,0 +1,5 @@
+import type { RouteTable } from "./route-spec.ts";
+
+export type ApplicationRefusal = never;
+
+export const applicationRoutes = {} satisfies RouteTable;

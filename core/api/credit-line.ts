@@ -1,0 +1,5 @@
+import type { RouteTable } from "./route-spec.ts";
+
+export type CreditLineRefusal = never;
+
+export const creditLineRoutes = {} satisfies RouteTable;

@@ -1,0 +1,5 @@
+import type { RouteTable } from "./route-spec.ts";
+
+export type DeletionRefusal = never;
+
+export const deletionRoutes = {} satisfies RouteTable;

@@ -1,0 +1,5 @@
+import type { RouteTable } from "./route-spec.ts";
+
+export type DocumentRefusal = never;
+
+export const documentRoutes = {} satisfies RouteTable;

@@ -1,0 +1,5 @@
+import type { RouteTable } from "./route-spec.ts";
+
+export type OfferRefusal = never;
+
+export const offerRoutes = {} satisfies RouteTable;
