@@ -1,0 +1,38 @@
+import { readdir, readFile } from "node:fs/promises";
+import { CompiledQuery } from "kysely";
+import { type Migration, Migrator } from "kysely/migration";
+import type { Database } from "./database.ts";
+
+const MIGRATIONS_DIRECTORY = new URL("../migrations/", import.meta.url);
+
+function createMigration(fileName: string): Migration {
+  return {
+    up: async (db) => {
+      const statements = await readFile(new URL(fileName, MIGRATIONS_DIRECTORY), "utf8");
+      await db.executeQuery(CompiledQuery.raw(statements));
+    },
+  };
+}
+
+async function getMigrations(): Promise<Record<string, Migration>> {
+  const fileNames = (await readdir(MIGRATIONS_DIRECTORY)).filter((fileName) => fileName.endsWith(".sql"));
+  return Object.fromEntries(fileNames.map((fileName) => [fileName, createMigration(fileName)]));
+}
+
+function createMigrator(db: Database): Migrator {
+  return new Migrator({ db, provider: { getMigrations } });
+}
+
+/** Applies the pending migrations in one transaction, and returns their file names. */
+export async function migrateDatabase(db: Database): Promise<string[]> {
+  const { error, results = [] } = await createMigrator(db).migrateToLatest();
+  const failure = results.find((result) => result.status === "Error");
+  if (failure) throw new Error(`Migration ${failure.migrationName} failed`, { cause: error });
+  if (error) throw error;
+  return results.map((result) => result.migrationName);
+}
+
+export async function listPendingMigrations(db: Database): Promise<string[]> {
+  const migrations = await createMigrator(db).getMigrations();
+  return migrations.filter((migration) => !migration.executedAt).map((migration) => migration.name);
+}

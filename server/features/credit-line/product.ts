@@ -1,0 +1,3 @@
+import type { Product } from "../ledger/product.ts";
+
+export const creditLineProduct = {} as Product;

@@ -1,0 +1,40 @@
+import type { Due } from "@lending/core/account.ts";
+import type { AccountCard } from "@lending/core/api/ledger.ts";
+import type { Day } from "@lending/core/day.ts";
+import { sumAmounts } from "@lending/core/money.ts";
+import { getExcess } from "@lending/core/movement.ts";
+import type { AccountRow, AccountState, Product } from "./product.ts";
+
+export interface StoredPosition extends Pick<
+  AccountRow,
+  "positionDay" | "nextChangeDay" | "isOpen" | "balance" | "nextDue" | "excess" | "posted"
+> {
+  card: AccountCard;
+}
+
+/** The columns of `accounts` that a position determines. Home and the operator's views read only these. */
+export function toStoredPosition(product: Product, state: AccountState): StoredPosition {
+  const { account, day, position } = state;
+  return {
+    positionDay: day,
+    nextChangeDay: position.nextChangeDay,
+    isOpen: position.isOpen,
+    balance: position.balance,
+    nextDue: getNextDue(position.dues, day),
+    card: product.toCard(state),
+    excess: getExcess(position.movements),
+    posted: { ...position.movements, excess_payout: account.excessPaidOut },
+  };
+}
+
+export function isPositionStale(account: Pick<AccountRow, "nextChangeDay">, today: Day): boolean {
+  return account.nextChangeDay !== null && account.nextChangeDay <= today;
+}
+
+/** The oldest due. If it is late, its amount covers every late due. */
+function getNextDue(dues: Due[], today: Day): Due | null {
+  const [oldestDue] = dues;
+  if (!oldestDue) return null;
+  const lateAmounts = dues.filter((due) => due.dueDate < today).map((due) => due.amount);
+  return lateAmounts.length > 0 ? { ...oldestDue, amount: sumAmounts(lateAmounts) } : oldestDue;
+}

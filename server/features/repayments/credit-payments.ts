@@ -1,0 +1,28 @@
+import type { Centavos } from "@lending/core/money.ts";
+import { insertRows } from "../../db/bulk.ts";
+import type { Transaction } from "../../db/transaction.ts";
+import type { OwnedRow } from "../../feature.ts";
+import { refreshAccounts } from "../ledger/refresh-accounts.ts";
+import { announceResults } from "./announce-results.ts";
+import { recordLiftedCharges } from "./lifted-charges.ts";
+
+export interface SucceededPayment extends OwnedRow {
+  accountId: string;
+  amount: Centavos;
+  effectiveAt: Date;
+}
+
+/** Makes each payment a fact of its account, and applies everything that follows from it. */
+export async function creditPayments(tx: Transaction, payments: SucceededPayment[]): Promise<void> {
+  const paymentRows = payments.map(({ id, accountId, amount, effectiveAt }) => ({
+    id,
+    accountId,
+    amount,
+    effectiveAt,
+  }));
+  const accountKeys = payments.map(({ accountId, userId }) => ({ id: accountId, userId }));
+  await insertRows(tx.db, "accountPayments", paymentRows);
+  const states = await refreshAccounts(tx, accountKeys);
+  await announceResults(tx, payments, "succeeded");
+  await recordLiftedCharges(tx, states, new Set(payments.map((payment) => payment.id)));
+}

@@ -1,0 +1,43 @@
+import type { Context } from "../../context.ts";
+import { isAnyOf, updateRows } from "../../db/bulk.ts";
+import type { Database } from "../../db/database.ts";
+import type { DueJob, OwnedRow } from "../../feature.ts";
+import { runWithTimeout } from "../../timeout.ts";
+import { getNextPollTime } from "./poll-schedule.ts";
+import type { RepaymentRow } from "./read-repayment.ts";
+import { settlePayments } from "./settle-payments.ts";
+
+/** Recovers lost webhooks. The next poll is committed first, so a crash or a provider error only delays it. */
+export const pollPaymentsJob: DueJob = {
+  table: "repayments",
+  batchSize: 20,
+  processRows: async (tx, rows) => {
+    const repayments = await loadRepayments(tx.db, rows);
+    const updates = repayments.map((repayment) => ({
+      id: repayment.id,
+      attentionAt: getNextPollTime(repayment, tx.now),
+    }));
+    await updateRows(tx.db, "repayments", updates);
+  },
+  callProviders: async (context, rows) => {
+    const repayments = await loadRepayments(context.db, rows);
+    await Promise.all(repayments.map((repayment) => pollPayment(context, repayment)));
+  },
+};
+
+function loadRepayments(db: Database, rows: OwnedRow[]): Promise<RepaymentRow[]> {
+  const repaymentIds = rows.map((row) => row.id);
+  return db.selectFrom("repayments").selectAll().where(isAnyOf("id", repaymentIds)).execute();
+}
+
+async function pollPayment(context: Context, repayment: RepaymentRow): Promise<void> {
+  const checkoutKey = { reference: repayment.providerRef, checkoutId: repayment.providerCheckoutId };
+  try {
+    const result = await runWithTimeout(context.config.providerTimeoutMs, (signal) =>
+      context.paymentProvider.getPaymentResult(checkoutKey, signal),
+    );
+    if (result !== "pending") await settlePayments(context, [result]);
+  } catch (error) {
+    context.logger.warn({ err: error, repaymentId: repayment.id }, "Failed to poll a payment");
+  }
+}

@@ -1,0 +1,47 @@
+import type { FastifyInstance } from "fastify";
+import { createBatcher } from "../../batcher.ts";
+import type { Context } from "../../context.ts";
+import { addRoute } from "../../http/route.ts";
+import type { PaymentResult } from "../../ports.ts";
+import { createUnauthorizedError } from "../../refusal-error.ts";
+import { runWithTimeout } from "../../timeout.ts";
+import { cancelRepayment } from "./cancel-repayment.ts";
+import { renderPaymentPage } from "./payment-page.ts";
+import { readRepayment } from "./read-repayment.ts";
+import { settlePayments } from "./settle-payments.ts";
+import { startRepayment } from "./start-repayment.ts";
+
+export function addRepaymentRoutes(server: FastifyInstance, context: Context): void {
+  // Results that arrive together share a transaction, and so one durable commit.
+  const settlePayment = createBatcher<PaymentResult>({
+    maxBatchSize: 100,
+    maxConcurrency: 2,
+    processBatch: (results) => settlePayments(context, results),
+  });
+
+  addRoute(server, "POST /repayments", async ({ userId, body, idempotencyKey }) => {
+    const id = await startRepayment(context, userId, body, idempotencyKey);
+    return readRepayment(context, { id, userId });
+  });
+
+  addRoute(server, "GET /repayments/:id", ({ userId, params: { id } }) =>
+    readRepayment(context, { id, userId }),
+  );
+
+  addRoute(server, "POST /repayments/:id/cancel", async ({ userId, params: { id } }) => {
+    await cancelRepayment(context, { id, userId });
+    return readRepayment(context, { id, userId });
+  });
+
+  addRoute(server, "GET /pay/:id", ({ params, query }) =>
+    renderPaymentPage(context, params.id, { hasReturned: query.returned !== undefined }),
+  );
+
+  addRoute(server, "POST /webhooks/payments", async ({ body, request }) => {
+    const results = await runWithTimeout(context.config.providerTimeoutMs, (signal) =>
+      context.paymentProvider.parseWebhook(body, request.headers, signal),
+    );
+    if (results === "invalid") throw createUnauthorizedError();
+    await Promise.all(results.map(settlePayment));
+  });
+}
