@@ -1,0 +1,38 @@
+import { expect, test } from "vitest";
+import { createTestWorld } from "../support/test-world.ts";
+
+test("an unknown path is a 404 problem", async () => {
+  const world = await createTestWorld();
+  const response = await world.api.send("GET", "/unknown");
+  expect(response.headers.get("content-type")).toContain("application/problem+json");
+  expect(response.body).toMatchObject({ status: 404, code: "not_found" });
+});
+
+test("a validation problem names the field", async () => {
+  const world = await createTestWorld();
+  const response = await world.api.send("GET", "/pay/not-an-id");
+  expect(response.body).toMatchObject({ status: 400, code: "invalid_request", errors: [{ field: "id" }] });
+});
+
+test("a reply carries the server's time", async () => {
+  const world = await createTestWorld({ startAt: "2030-06-01 08:00" });
+  const response = await world.api.send("GET", "/openapi.json");
+  expect(response.headers.get("x-server-time")).toMatch(/^2030-06-01T00:0/);
+});
+
+test("the OpenAPI document is generated from the routes' schemas", async () => {
+  const world = await createTestWorld();
+  const { post } = (await world.api.get("/openapi.json")).paths["/repayments"];
+  expect(post.requestBody.content["application/json"].schema.required).toEqual([
+    "targetType",
+    "targetId",
+    "amount",
+  ]);
+});
+
+test("the browser app can read a 401", async () => {
+  const world = await createTestWorld();
+  const response = await world.api.send("POST", "/repayments", {}, { origin: "http://localhost:8081" });
+  expect(response.status).toBe(401);
+  expect(response.headers.get("access-control-allow-origin")).toBe("http://localhost:8081");
+});
