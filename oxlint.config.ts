@@ -3,7 +3,7 @@ import { defineConfig, type OxlintOverride } from "oxlint";
 /** A server feature may import only from the layers before its own. */
 const FEATURE_LAYERS = [
   ["customers", "addresses"],
-  ["ledger", "notifications", "stores", "offers"],
+  ["ledger", "notifications", "stores", "offers", "purchase-codes"],
   ["raffle"],
   ["kyc", "loans", "credit-line", "deposits"],
   ["applications"],

@@ -28,3 +28,11 @@ create table idempotency_keys (
   resource_id uuid not null,
   primary key (owner_id, key)
 );
+
+-- Set by the first server to use this database, so that a demo and production never share one.
+create type database_purpose as enum ('production', 'demo');
+
+create table database_usage (
+  is_singleton boolean primary key default true check (is_singleton),
+  usage database_purpose not null
+);

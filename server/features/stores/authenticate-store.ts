@@ -1,9 +1,11 @@
+import { hash } from "node:crypto";
 import type { Context } from "../../context.ts";
 import type { StorePrincipal } from "../../http/authentication.ts";
 
-export async function authenticateStore(
-  _context: Context,
-  _storeKey: string,
-): Promise<StorePrincipal | undefined> {
-  return undefined;
+export function authenticateStore({ db }: Context, storeKey: string): Promise<StorePrincipal | undefined> {
+  return db
+    .selectFrom("storeKeys")
+    .select("storeId")
+    .where("keyHash", "=", hash("sha256", storeKey, "buffer"))
+    .executeTakeFirst();
 }
