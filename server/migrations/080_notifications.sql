@@ -7,3 +7,9 @@ create table notifications (
   event notification_event not null,
   primary key (user_id, created_at, id)
 );
+
+-- A customer has read every notification up to read_through. Marking any number as read writes only this row.
+create table notification_reads (
+  user_id uuid primary key references users,
+  read_through timestamptz not null
+);

@@ -1,0 +1,2 @@
+export const LANGUAGES = ["en", "fil"] as const;
+export type Language = (typeof LANGUAGES)[number];
