@@ -1,6 +1,15 @@
 import { z } from "zod";
+import { raffleReasonSchema } from "./raffle.ts";
 import type { RouteTable } from "./route-spec.ts";
-import { centavosSchema, daySchema, idSchema, productSchema } from "./schemas.ts";
+import {
+  centavosSchema,
+  createPageSchema,
+  daySchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+  productSchema,
+} from "./schemas.ts";
 
 /** Facts only: the app words them in the customer's language. */
 const notificationEventSchema = z.discriminatedUnion("type", [
@@ -32,7 +41,7 @@ const notificationEventSchema = z.discriminatedUnion("type", [
   z.object({
     type: z.literal("raffle_entry"),
     raffleId: idSchema,
-    reason: z.enum(["login", "repayment", "new_product"]),
+    reason: raffleReasonSchema,
   }),
   z.object({ type: z.literal("raffle_prize"), raffleId: idSchema, prize: z.string() }),
   z.object({ type: z.literal("kyc_decision"), status: z.enum(["verified", "rejected"]) }),
@@ -53,4 +62,26 @@ const notificationEventSchema = z.discriminatedUnion("type", [
 ]);
 export type NotificationEvent = z.output<typeof notificationEventSchema>;
 
-export const notificationRoutes = {} satisfies RouteTable;
+const feedItemSchema = notificationEventSchema.and(
+  z.object({ id: idSchema, createdAt: instantSchema, isRead: z.boolean() }),
+);
+export type FeedItem = z.output<typeof feedItemSchema>;
+
+export const notificationRoutes = {
+  "GET /notifications": {
+    summary: "List the customer's notifications",
+    auth: "customer",
+    query: pageQuerySchema,
+    response: createPageSchema(feedItemSchema),
+  },
+  "GET /notifications/unread": {
+    summary: "Count unread notifications, up to 100",
+    auth: "customer",
+    response: z.object({ count: z.int() }),
+  },
+  "POST /notifications/read": {
+    summary: "Mark notifications as read",
+    auth: "customer",
+    body: z.object({ through: instantSchema.describe("The createdAt of the newest notification shown") }),
+  },
+} satisfies RouteTable;

@@ -1,3 +1,20 @@
 import type { Feature } from "../../feature.ts";
+import { addRoute } from "../../http/route.ts";
+import { listNotifications } from "./list-notifications.ts";
+import { buildUnreadCountQuery, markNotificationsRead } from "./unread.ts";
 
-export const notificationsFeature: Feature = {};
+export const notificationsFeature: Feature = {
+  addRoutes: (server, context) => {
+    addRoute(server, "GET /notifications", ({ userId, query }) =>
+      listNotifications(context.db, userId, query.cursor),
+    );
+
+    addRoute(server, "GET /notifications/unread", ({ userId }) =>
+      buildUnreadCountQuery(context.db, userId).executeTakeFirstOrThrow(),
+    );
+
+    addRoute(server, "POST /notifications/read", ({ userId, body }) =>
+      markNotificationsRead(context, userId, new Date(body.through)),
+    );
+  },
+};
