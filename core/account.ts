@@ -10,6 +10,11 @@ export interface Payment {
   day: Day;
 }
 
+/** For a product that orders a payment among other facts of the same day. */
+export interface TimedPayment extends Payment {
+  effectiveAt: Date;
+}
+
 /** What one payment covered. The four parts sum to its amount. */
 export interface PaymentAllocation {
   paymentId: string;
@@ -33,6 +38,8 @@ export interface Charges {
   interest: Centavos;
 }
 
+export type ExcessCause = "overpayment" | "refund" | "extra_deposit_money";
+
 /** The part of a position that every product computes from its facts. */
 export interface AccountPosition {
   /** False once the account has ended and leaves Home. */
@@ -47,6 +54,8 @@ export interface AccountPosition {
   /** Lifetime cost to the customer, including interest accrued and not yet charged. */
   charges: Charges;
   movements: MovementTotals;
+  /** Why money was last owed back to the customer. It has no meaning while the account has no excess. */
+  excessCause: ExcessCause;
   /** The first later day on which time alone changes a stored figure or status, `dues` or `movements`. */
   nextChangeDay: Day | null;
 }

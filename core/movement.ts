@@ -3,6 +3,7 @@ import { addAmounts, type Centavos, subtractAmounts, ZERO } from "./money.ts";
 export type LedgerAccount =
   | "cash"
   | "receivables"
+  | "owed_by_customers"
   | "deposits"
   | "owed_to_customers"
   | "owed_to_stores"
@@ -32,12 +33,15 @@ export const MOVEMENT_SIDES = {
   write_off: { debit: "write_off_expense", credit: "receivables" },
   /** Everything paid to a deposit, including any excess. */
   deposit_payment: { debit: "cash", credit: "deposits" },
+  /** Negative when a reversal leaves a deposit worth less than was paid out of it. */
   deposit_excess: { debit: "deposits", credit: "owed_to_customers" },
   /** Gross of withholding tax. */
   deposit_interest: { debit: "deposit_interest_expense", credit: "deposits" },
   withholding_tax: { debit: "deposits", credit: "withholding_tax_payable" },
   deposit_payout: { debit: "deposits", credit: "cash" },
   excess_payout: { debit: "owed_to_customers", credit: "cash" },
+  /** Money paid out that a later reversal shows was not the customer's. */
+  overpaid_payout: { debit: "owed_by_customers", credit: "owed_to_customers" },
 } as const satisfies Record<string, JournalSides>;
 
 export type MovementKind = keyof typeof MOVEMENT_SIDES;

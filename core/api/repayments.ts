@@ -35,7 +35,7 @@ const receiptSchema = z.object({
 });
 export type Receipt = z.output<typeof receiptSchema>;
 
-const repaymentSchema = repaymentRequestSchema.extend({
+export const repaymentSchema = repaymentRequestSchema.extend({
   id: idSchema,
   userId: idSchema,
   accountId: idSchema.describe("The loan, credit line or deposit"),

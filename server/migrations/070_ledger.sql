@@ -1,4 +1,5 @@
 create type account_kind as enum ('loan', 'credit_line', 'deposit');
+create type excess_cause as enum ('overpayment', 'refund', 'extra_deposit_money');
 
 -- Named so that the generated types can give each its shape.
 create domain due as jsonb;
@@ -23,9 +24,11 @@ create table accounts (
   card account_card,
 
   -- Money owed back to the customer: its lifetime total, the part in requested or paid payouts, and the part paid.
-  excess centavos not null default 0 check (excess >= 0),
+  -- A reversal after a payout takes excess below excess_paid_out, and the customer owes the difference.
+  excess centavos not null default 0,
   excess_claimed centavos not null default 0,
-  excess_paid_out centavos not null default 0 check (excess_paid_out between 0 and excess_claimed),
+  excess_paid_out centavos not null default 0,
+  excess_cause excess_cause not null default 'overpayment',
 
   -- The journal's totals by movement kind, as of its entries for this revision.
   revision integer not null default 0,
@@ -36,6 +39,7 @@ create table accounts (
 );
 
 create index accounts_user on accounts (user_id);
+create index accounts_unclaimed on accounts (user_id) where excess <> excess_claimed;
 create index accounts_attention on accounts (attention_at) where attention_at is not null;
 
 -- The payments that count toward an account. Each has the id of its succeeded repayment.
@@ -48,13 +52,15 @@ create table account_payments (
 );
 
 create type ledger_account as enum (
-  'cash', 'receivables', 'deposits', 'owed_to_customers', 'owed_to_stores', 'withholding_tax_payable',
-  'interest_income', 'penalty_income', 'cashback_expense', 'deposit_interest_expense', 'write_off_expense'
+  'cash', 'receivables', 'owed_by_customers', 'deposits', 'owed_to_customers', 'owed_to_stores',
+  'withholding_tax_payable', 'interest_income', 'penalty_income', 'cashback_expense',
+  'deposit_interest_expense', 'write_off_expense'
 );
 
 create type movement_kind as enum (
   'disbursement', 'refund', 'interest', 'penalty', 'cashback', 'payment', 'excess', 'write_off',
-  'deposit_payment', 'deposit_excess', 'deposit_interest', 'withholding_tax', 'deposit_payout', 'excess_payout'
+  'deposit_payment', 'deposit_excess', 'deposit_interest', 'withholding_tax', 'deposit_payout', 'excess_payout',
+  'overpaid_payout'
 );
 
 -- A row holds both sides of its entry, so the journal balances by construction.

@@ -12,6 +12,8 @@ create table repayments (
   -- The amount requested until the payment succeeds, then the amount that the provider took.
   amount centavos not null check (amount > 0),
   provider_ref text not null unique,
+  -- Taken outside the app, so the provider knows nothing of it. provider_ref is then the operator's reference.
+  is_recorded_by_operator boolean not null default false,
   status repayment_status not null default 'pending',
   failure_reason repayment_failure check ((failure_reason is not null) = (status = 'failed')),
   provider_checkout_id text,

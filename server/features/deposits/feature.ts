@@ -1,3 +1,4 @@
 import type { Feature } from "../../feature.ts";
+import { addDepositRoutes } from "./routes.ts";
 
-export const depositsFeature: Feature = {};
+export const depositsFeature: Feature = { addRoutes: addDepositRoutes };

@@ -1,4 +1,4 @@
-import type { AccountPosition, Payment } from "@lending/core/account.ts";
+import type { AccountPosition, TimedPayment } from "@lending/core/account.ts";
 import { type Day, getLaterDay, toManilaDay } from "@lending/core/day.ts";
 import { isAnyOf } from "../../db/bulk.ts";
 import type { Database } from "../../db/database.ts";
@@ -24,7 +24,7 @@ export async function loadStates<Facts, Position extends AccountPosition>(
   });
 }
 
-async function loadPayments(db: Database, accountIds: string[]): Promise<Map<string, Payment[]>> {
+async function loadPayments(db: Database, accountIds: string[]): Promise<Map<string, TimedPayment[]>> {
   const rows = await db
     .selectFrom("accountPayments")
     .selectAll()
@@ -32,9 +32,9 @@ async function loadPayments(db: Database, accountIds: string[]): Promise<Map<str
     .orderBy("effectiveAt")
     .orderBy("id")
     .execute();
-  const paymentsByAccount = new Map<string, Payment[]>(accountIds.map((accountId) => [accountId, []]));
+  const paymentsByAccount = new Map<string, TimedPayment[]>(accountIds.map((accountId) => [accountId, []]));
   for (const { accountId, id, amount, effectiveAt } of rows) {
-    paymentsByAccount.get(accountId)?.push({ id, amount, day: toManilaDay(effectiveAt) });
+    paymentsByAccount.get(accountId)?.push({ id, amount, effectiveAt, day: toManilaDay(effectiveAt) });
   }
   return paymentsByAccount;
 }

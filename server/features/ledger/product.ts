@@ -1,4 +1,4 @@
-import type { AccountPosition, Payment } from "@lending/core/account.ts";
+import type { AccountPosition, TimedPayment } from "@lending/core/account.ts";
 import type { AccountCard } from "@lending/core/api/ledger.ts";
 import type { Refusal } from "@lending/core/api/refusal.ts";
 import type { RepaymentRequest } from "@lending/core/api/repayments.ts";
@@ -15,7 +15,7 @@ export type AccountRow = Selectable<Accounts>;
 export interface AccountState<Facts = unknown, Position extends AccountPosition = AccountPosition> {
   account: AccountRow;
   facts: Facts;
-  payments: Payment[];
+  payments: TimedPayment[];
   /** The day that `position` is for. */
   day: Day;
   position: Position;
@@ -26,7 +26,7 @@ export interface Product<Facts = unknown, Position extends AccountPosition = Acc
   kind: AccountKind;
   /** Each account's facts other than payments, with the stored rows that `savePositions` compares against. */
   loadFacts(db: Database, accountIds: string[]): Promise<Map<string, Facts>>;
-  computePosition(facts: Facts, payments: Payment[], today: Day): Position;
+  computePosition(facts: Facts, payments: TimedPayment[], today: Day): Position;
   toCard(state: AccountState<Facts, Position>): AccountCard;
   /** Writes the product's rows that differ from each position, and the notifications that follow. */
   savePositions(tx: Transaction, states: AccountState<Facts, Position>[]): Promise<void>;

@@ -11,6 +11,14 @@ import type { AccountState, Product } from "./product.ts";
 import { refreshAccounts } from "./refresh-accounts.ts";
 import { isPositionStale } from "./stored-position.ts";
 
+/** Runs several reads against one snapshot, so that an account's facts and payments agree with no lock. */
+export function readSnapshot<Result>(
+  context: Context,
+  read: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  return context.db.transaction().setIsolationLevel("repeatable read").execute(read);
+}
+
 /** Today's state of a customer's account, from one snapshot. It locks only if due work has yet to reach the account. */
 export async function readAccount<Facts, Position extends AccountPosition>(
   context: Context,
@@ -18,10 +26,7 @@ export async function readAccount<Facts, Position extends AccountPosition>(
   key: OwnedRow,
 ): Promise<AccountState<Facts, Position>> {
   const today = toManilaDay(context.clock.now());
-  const state = await context.db
-    .transaction()
-    .setIsolationLevel("repeatable read")
-    .execute((db) => loadState(db, product, key, today));
+  const state = await readSnapshot(context, (db) => loadState(db, product, key, today));
   if (!isPositionStale(state.account, today)) return state;
   return runTransaction(context, (tx) => lockAccount(tx, product, key));
 }

@@ -1,13 +1,13 @@
 import type { Due } from "@lending/core/account.ts";
 import type { AccountCard } from "@lending/core/api/ledger.ts";
 import type { Day } from "@lending/core/day.ts";
-import { sumAmounts } from "@lending/core/money.ts";
+import { getMaxAmount, subtractAmounts, sumAmounts, ZERO } from "@lending/core/money.ts";
 import { getExcess } from "@lending/core/movement.ts";
 import type { AccountRow, AccountState, Product } from "./product.ts";
 
 export interface StoredPosition extends Pick<
   AccountRow,
-  "positionDay" | "nextChangeDay" | "isOpen" | "balance" | "nextDue" | "excess" | "posted"
+  "positionDay" | "nextChangeDay" | "isOpen" | "balance" | "nextDue" | "excess" | "excessCause" | "posted"
 > {
   card: AccountCard;
 }
@@ -15,6 +15,7 @@ export interface StoredPosition extends Pick<
 /** The columns of `accounts` that a position determines. Home and the operator's views read only these. */
 export function toStoredPosition(product: Product, state: AccountState): StoredPosition {
   const { account, day, position } = state;
+  const excess = getExcess(position.movements);
   return {
     positionDay: day,
     nextChangeDay: position.nextChangeDay,
@@ -22,8 +23,13 @@ export function toStoredPosition(product: Product, state: AccountState): StoredP
     balance: position.balance,
     nextDue: getNextDue(position.dues, day),
     card: product.toCard(state),
-    excess: getExcess(position.movements),
-    posted: { ...position.movements, excess_payout: account.excessPaidOut },
+    excess,
+    excessCause: position.excessCause,
+    posted: {
+      ...position.movements,
+      excess_payout: account.excessPaidOut,
+      overpaid_payout: getMaxAmount(ZERO, subtractAmounts(account.excessPaidOut, excess)),
+    },
   };
 }
 

@@ -1,9 +1,9 @@
-import type { Charges, Payment } from "@lending/core/account.ts";
+import type { Charges, TimedPayment } from "@lending/core/account.ts";
 import { getMaxAmount, subtractAmounts, ZERO } from "@lending/core/money.ts";
 import { updateRows } from "../../db/bulk.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import type { OwnedRow } from "../../feature.ts";
-import type { AccountState, Product } from "../ledger/product.ts";
+import type { AccountState } from "../ledger/product.ts";
 import { addNotifications } from "../notifications/add-notifications.ts";
 
 /** Records and announces the charges that new payments removed by counting from before today. */
@@ -14,12 +14,12 @@ export async function recordLiftedCharges(
 ): Promise<void> {
   const lifts: (OwnedRow & Charges)[] = [];
   for (const state of states) {
-    const { kind, userId } = state.account;
+    const { userId } = state.account;
     const backdatedPayments = state.payments.filter(
       ({ id, day }) => newPaymentIds.has(id) && day < state.day,
     );
     for (const payment of backdatedPayments) {
-      const lifted = computeLiftedCharges(tx.products[kind], state, payment);
+      const lifted = computeLiftedCharges(tx, state, payment);
       if (lifted.penalty > 0 || lifted.interest > 0) lifts.push({ id: payment.id, userId, ...lifted });
     }
   }
@@ -38,11 +38,11 @@ export async function recordLiftedCharges(
 }
 
 /** How much more the account would have been charged if `payment` counted only from today. */
-function computeLiftedCharges(product: Product, state: AccountState, payment: Payment): Charges {
+function computeLiftedCharges(tx: Transaction, state: AccountState, payment: TimedPayment): Charges {
   const otherPayments = state.payments.filter(({ id }) => id !== payment.id);
-  const { charges } = product.computePosition(
+  const { charges } = tx.products[state.account.kind].computePosition(
     state.facts,
-    [...otherPayments, { ...payment, day: state.day }],
+    [...otherPayments, { ...payment, day: state.day, effectiveAt: tx.now }],
     state.day,
   );
   return {
