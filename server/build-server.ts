@@ -8,6 +8,7 @@ import { features } from "./features/registry.ts";
 import { authenticateStore } from "./features/stores/authenticate-store.ts";
 import { addAuthentication } from "./http/authentication.ts";
 import { createHttpServer } from "./http/http-server.ts";
+import { addRateLimits } from "./http/rate-limits.ts";
 import type { Ports } from "./ports.ts";
 
 export interface Server {
@@ -27,6 +28,7 @@ export async function buildServer(ports: Ports, config: Config): Promise<Server>
   http.addHook("onClose", () => scheduler.stop());
   http.addHook("onListen", () => scheduler.start());
 
+  await addRateLimits(http, config.rateLimits);
   addAuthentication(http, {
     customer: (accessToken) => authenticateCustomer(context, accessToken),
     store: (storeKey) => authenticateStore(context, storeKey),

@@ -1,5 +1,5 @@
 import { trimTrailingZeros } from "@lending/core/rate.ts";
-import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
+import { CamelCasePlugin, Kysely, PostgresDialect, sql } from "kysely";
 import { Pool, TypeOverrides, types } from "pg";
 import type { DB } from "./schema.generated.ts";
 
@@ -16,10 +16,20 @@ typeParsers.setTypeParser(types.builtins.NUMERIC, trimTrailingZeros);
 /** An `error` event with no listener ends the process. pg also rejects the affected query and discards the connection. */
 function ignoreConnectionError(): void {}
 
-export function connectDatabase(databaseUrl: string, poolSize: number): Database {
+/** A `statementTimeoutMs` of 0 sets no time limit, as migrations and the audit need. */
+export function connectDatabase(
+  databaseUrl: string,
+  poolSize: number,
+  statementTimeoutMs: number = 0,
+): Database {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: statementTimeoutMs,
+    // Releases the locks of a server that froze or lost its network in the middle of a transaction.
+    idle_in_transaction_session_timeout: statementTimeoutMs * 2,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     max: poolSize,
     types: typeParsers,
   });
@@ -29,4 +39,12 @@ export function connectDatabase(databaseUrl: string, poolSize: number): Database
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+}
+
+export async function assertConnected(db: Database): Promise<void> {
+  try {
+    await sql`select 1`.execute(db);
+  } catch (error) {
+    throw new Error("Cannot connect to the database at DATABASE_URL", { cause: error });
+  }
 }

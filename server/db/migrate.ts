@@ -36,3 +36,10 @@ export async function listPendingMigrations(db: Database): Promise<string[]> {
   const migrations = await createMigrator(db).getMigrations();
   return migrations.filter((migration) => !migration.executedAt).map((migration) => migration.name);
 }
+
+export async function assertMigrated(db: Database): Promise<void> {
+  const pendingCount = (await listPendingMigrations(db)).length;
+  if (pendingCount > 0) {
+    throw new Error(`The database is not migrated (${pendingCount} pending). Run: npm run ops -- migrate`);
+  }
+}

@@ -10,6 +10,8 @@ create table ops.stores (
   accepts_credit_line boolean not null default false
 );
 
+create unique index stores_code_ignoring_case on ops.stores (lower(code));
+
 create function validate_store() returns trigger language plpgsql as $$
 begin
   if exists (

@@ -1,0 +1,31 @@
+import rateLimit from "@fastify/rate-limit";
+import { MINUTE_MS } from "@lending/core/day.ts";
+import type { FastifyInstance, FastifyRequest } from "fastify";
+import type { Config } from "../config.ts";
+import { RefusalError } from "../refusal-error.ts";
+import { getPrincipalId } from "./authentication.ts";
+
+type RateLimiter = ReturnType<FastifyInstance["createRateLimit"]>;
+
+/**
+ * Limits floods, counting in this server's memory. The limits on sign-in and code guessing are in PostgreSQL.
+ * Call it before `addAuthentication`, so that requests with an invalid credential count against their address.
+ */
+export async function addRateLimits(server: FastifyInstance, limits: Config["rateLimits"]): Promise<void> {
+  await server.register(rateLimit, { global: false, timeWindow: MINUTE_MS });
+  const addressLimiter = server.createRateLimit({ max: limits.perAddress });
+  const credentialLimiter = server.createRateLimit({
+    max: limits.perCredential,
+    keyGenerator: ({ principal }) => (principal ? getPrincipalId(principal) : "anonymous"),
+    allowList: ["anonymous"],
+  });
+  server.addHook("preParsing", (request) => enforceLimit(addressLimiter, request));
+  server.addHook("preValidation", (request) => enforceLimit(credentialLimiter, request));
+}
+
+async function enforceLimit(countRequest: RateLimiter, request: FastifyRequest): Promise<void> {
+  const usage = await countRequest(request);
+  if (!usage.isAllowed && usage.isExceeded) {
+    throw new RefusalError({ code: "rate_limited", retryAfterSeconds: usage.ttlInSeconds }, 429);
+  }
+}
