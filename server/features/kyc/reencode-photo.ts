@@ -1,0 +1,50 @@
+import pLimit from "p-limit";
+import sharp from "sharp";
+import { RefusalError } from "../../refusal-error.ts";
+
+const JPEG_SIGNATURE = Buffer.from("ffd8ff", "hex");
+const PNG_SIGNATURE = Buffer.from("89504e470d0a1a0a", "hex");
+const MAX_INPUT_MEGAPIXELS = 17;
+const MAX_OUTPUT_SIDE_PIXELS = 2000;
+const MAX_QUEUED_PHOTOS = 16;
+
+/** One at a time: a decode can hold the whole bitmap, and it occupies a thread of the pool that verifies tokens. */
+const limitConcurrency = pLimit(1);
+
+// No image is processed twice, so the cache would only retain memory.
+sharp.cache(false);
+
+/** Returns an upright JPEG of bounded size, with none of the input's metadata. */
+export async function reencodePhoto(input: Buffer): Promise<Buffer> {
+  await assertSupportedImage(input);
+  if (limitConcurrency.pendingCount >= MAX_QUEUED_PHOTOS) {
+    throw new RefusalError({ code: "rate_limited", retryAfterSeconds: 2 }, 429);
+  }
+  return limitConcurrency(() =>
+    sharp(input, { autoOrient: true, failOn: "error" })
+      .resize(MAX_OUTPUT_SIDE_PIXELS, MAX_OUTPUT_SIDE_PIXELS, { fit: "inside", withoutEnlargement: true })
+      .flatten({ background: "white" })
+      .jpeg({ quality: 85 })
+      .toBuffer()
+      .catch(refuseUnreadablePhoto),
+  );
+}
+
+/** Reads only the header. The signature check keeps the input away from sharp's other decoders, such as SVG's. */
+async function assertSupportedImage(input: Buffer): Promise<void> {
+  if (!hasPrefix(input, JPEG_SIGNATURE) && !hasPrefix(input, PNG_SIGNATURE)) refuseUnreadablePhoto();
+  const { width, height } = await sharp(input, { limitInputPixels: false })
+    .metadata()
+    .catch(refuseUnreadablePhoto);
+  if (width * height > MAX_INPUT_MEGAPIXELS * 1_000_000) {
+    throw new RefusalError({ code: "photo_too_large", maxMegapixels: MAX_INPUT_MEGAPIXELS });
+  }
+}
+
+function hasPrefix(bytes: Buffer, prefix: Buffer): boolean {
+  return bytes.subarray(0, prefix.length).equals(prefix);
+}
+
+function refuseUnreadablePhoto(): never {
+  throw new RefusalError({ code: "photo_unreadable" });
+}
