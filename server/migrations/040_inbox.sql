@@ -10,6 +10,8 @@ create table inbox (
   failure_count integer not null default 0
 );
 
+create index inbox_attention on inbox (attention_at);
+
 -- Row trigger. Arguments: the topic, then optionally the columns of the subject's id (id) and of its customer (user_id).
 create function add_to_inbox() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$

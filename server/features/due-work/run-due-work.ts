@@ -7,14 +7,11 @@ import { lockCustomers } from "../customers/lock-customers.ts";
 
 const LOCKED_ROW_RETRY_MS = 25;
 
-/** Resolves once no row is due at `now`, or `signal` aborts. Jobs take turns, so a long one starves no other. */
-export async function runDueWork(
-  context: Context,
-  jobs: DueJob[],
-  now: Date,
-  signal: AbortSignal,
-): Promise<void> {
+/** Resolves once no row is due, or `signal` aborts. Jobs take turns, so a long one starves no other. */
+export async function runDueWork(context: Context, jobs: DueJob[], signal: AbortSignal): Promise<void> {
   while (!signal.aborted) {
+    // Read on each pass: a customer locked by an open transaction keeps this loop alive while more rows fall due.
+    const now = context.clock.now();
     let hasDueWork = false;
     let processedCount = 0;
     for (const job of jobs) {
@@ -47,7 +44,7 @@ async function processBatch(context: Context, job: DueJob, now: Date): Promise<n
     if (rows.length === 0) throw error;
     for (const row of rows) await processSingleRow(context, job, row);
   }
-  await job.callProviders?.(context, rows);
+  if (rows.length > 0) await job.callProviders?.(context, rows);
   return rows.length;
 }
 
