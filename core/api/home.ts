@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { accountCardSchema, dueSchema } from "./ledger.ts";
 import { payoutSchema } from "./payouts.ts";
+import { raffleBannerSchema } from "./raffle.ts";
 import { repaymentSchema } from "./repayments.ts";
 import type { RouteTable } from "./route-spec.ts";
 import { centavosSchema, idSchema, instantSchema, productSchema } from "./schemas.ts";
@@ -47,7 +48,8 @@ const homeSchema = z.object({
     .nullable()
     .describe("A requested payout of money owed. Another can be requested once it is decided"),
   offeredProducts: z.array(productSchema),
-  raffle: z.object({ id: idSchema, drawAt: instantSchema, prizes: z.array(z.string()) }).nullable(),
+  raffle: raffleBannerSchema.nullable(),
+  unreadCount: z.int().describe("Unread notifications, counted up to 100"),
 });
 export type Home = z.output<typeof homeSchema>;
 

@@ -1,6 +1,12 @@
 import type { ApiClient } from "./api-client.ts";
 import { parseManilaTime, type World } from "./world.ts";
 
+interface PaymentRequest {
+  targetType: string;
+  targetId: string;
+  amount: number;
+}
+
 interface OutcomeOptions {
   /** Manila time. */
   paidAt?: string;
@@ -21,12 +27,26 @@ export function reportOutcome(
 }
 
 /** Starts a repayment and has it succeed. Returns the succeeded repayment. */
-export async function completePayment(
-  world: World,
-  customer: { api: ApiClient },
-  request: { targetType: string; targetId: string; amount: number },
-) {
+export async function completePayment(world: World, customer: { api: ApiClient }, request: PaymentRequest) {
   const repayment = await customer.api.post("/repayments", request);
   await reportOutcome(world, repayment, "succeeded");
   return customer.api.get(`/repayments/${repayment.id}`);
+}
+
+/** Starts the same repayment twice, then has both succeed in order. Returns them as they were when started. */
+export async function completeDuplicatePayments(
+  world: World,
+  customer: { api: ApiClient },
+  request: PaymentRequest,
+) {
+  const repayments = [
+    await customer.api.post("/repayments", request),
+    await customer.api.post("/repayments", request),
+  ];
+  for (const repayment of repayments) await reportOutcome(world, repayment, "succeeded");
+  return repayments;
+}
+
+export function reversePayment(world: World, repayment: { id: string }) {
+  return world.runSql("select ops.reverse_payment($1, 'Charged back by the provider')", [repayment.id]);
 }

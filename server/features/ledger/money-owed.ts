@@ -51,3 +51,12 @@ export async function releaseClaim(tx: Transaction, userId: string): Promise<voi
     .where("userId", "=", userId)
     .execute();
 }
+
+function loadUnclaimedAccounts(db: Database, userId: string): Promise<UnclaimedAccount[]> {
+  return db
+    .selectFrom("accounts")
+    .select(["id", "userId", "excess", "excessClaimed"])
+    .where("userId", "=", userId)
+    .whereRef("excess", "<>", "excessClaimed")
+    .execute();
+}

@@ -1,8 +1,8 @@
+import type { RepaymentRefusal } from "@lending/core/api/repayments.ts";
 import type { Config } from "../../config.ts";
 import type { Context } from "../../context.ts";
 import { runTransaction } from "../../db/transaction.ts";
 import type { Checkout } from "../../ports.ts";
-import { RefusalError } from "../../refusal-error.ts";
 import { runWithTimeout } from "../../timeout.ts";
 import { failRepayments } from "./fail-repayments.ts";
 
@@ -10,8 +10,14 @@ export function getPaymentPageUrl(config: Config, repaymentId: string): string {
   return `${config.publicUrl}/pay/${repaymentId}`;
 }
 
-/** Creates the provider's checkout if the repayment is pending without one, as it also is after a crash. */
-export async function ensureCheckout(context: Context, repaymentId: string): Promise<void> {
+/**
+ * Creates the provider's checkout if the repayment is pending without one, as it also is after a crash.
+ * If the provider is unavailable, fails the repayment and returns the refusal.
+ */
+export async function ensureCheckout(
+  context: Context,
+  repaymentId: string,
+): Promise<RepaymentRefusal | undefined> {
   const { db, config, paymentProvider, logger } = context;
   const repayment = await db
     .selectFrom("repayments")
@@ -20,7 +26,7 @@ export async function ensureCheckout(context: Context, repaymentId: string): Pro
     .where("status", "=", "pending")
     .where("providerCheckoutId", "is", null)
     .executeTakeFirst();
-  if (!repayment) return;
+  if (!repayment) return undefined;
 
   const request = {
     reference: repayment.providerRef,
@@ -35,11 +41,12 @@ export async function ensureCheckout(context: Context, repaymentId: string): Pro
   } catch (error) {
     logger.error({ err: error, repaymentId }, "PaymentProvider.createCheckout failed");
     await runTransaction(context, (tx) => failRepayments(tx, [repayment], "provider_unavailable"));
-    throw new RefusalError({ code: "payment_provider_unavailable" }, 503);
+    return { code: "payment_provider_unavailable" };
   }
   await db
     .updateTable("repayments")
     .set({ providerCheckoutId: checkout.id, providerCheckoutUrl: checkout.url })
     .where("id", "=", repaymentId)
     .execute();
+  return undefined;
 }

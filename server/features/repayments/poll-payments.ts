@@ -16,6 +16,7 @@ export const pollPaymentsJob: DueJob = {
     const updates = repayments.map((repayment) => ({
       id: repayment.id,
       attentionAt: getNextPollTime(repayment, tx.now),
+      failureCount: 0,
     }));
     await updateRows(tx.db, "repayments", updates);
   },

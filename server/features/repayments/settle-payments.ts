@@ -9,7 +9,10 @@ import { creditPayments, type SucceededPayment } from "./credit-payments.ts";
 import { failRepayments } from "./fail-repayments.ts";
 import type { RepaymentRow } from "./read-repayment.ts";
 
-type UnsettledRepayment = Pick<RepaymentRow, "id" | "userId" | "accountId" | "providerRef" | "createdAt">;
+type UnsettledRepayment = Pick<
+  RepaymentRow,
+  "id" | "userId" | "accountId" | "product" | "providerRef" | "createdAt"
+>;
 
 /** Applies the provider's results in one transaction. A success outranks a failure and is credited once. */
 export function settlePayments(context: Context, results: PaymentResult[]): Promise<void> {
@@ -52,7 +55,7 @@ export function settlePayments(context: Context, results: PaymentResult[]): Prom
 async function lockUnsettledRepayments(tx: Transaction, references: string[]): Promise<UnsettledRepayment[]> {
   const query = tx.db
     .selectFrom("repayments")
-    .select(["id", "userId", "accountId", "providerRef", "createdAt"])
+    .select(["id", "userId", "accountId", "product", "providerRef", "createdAt"])
     .where(isAnyOf("providerRef", references))
     .where("status", "in", ["pending", "failed"]);
   const userIds = (await query.execute()).map((repayment) => repayment.userId);

@@ -4,7 +4,7 @@ import { createResourceOnce, type IdempotencyKey } from "../../db/idempotency.ts
 import type { Transaction } from "../../db/transaction.ts";
 import type { OwnedRow } from "../../feature.ts";
 import { generateCode } from "../../random-code.ts";
-import { createNotFoundError, throwIfRefused } from "../../refusal-error.ts";
+import { createNotFoundError, RefusalError, throwIfRefused } from "../../refusal-error.ts";
 import { lockAccount } from "../ledger/read-account.ts";
 import { ensureCheckout } from "./checkout.ts";
 import { getNextPollTime } from "./poll-schedule.ts";
@@ -22,7 +22,8 @@ export async function startRepayment(
   const repaymentId = await createResourceOnce(context, idempotencyKey, (tx, id) =>
     insertRepayment(tx, { id, userId }, request),
   );
-  await ensureCheckout(context, repaymentId);
+  const refusal = await ensureCheckout(context, repaymentId);
+  if (refusal) throw new RefusalError(refusal, 503);
   return repaymentId;
 }
 
