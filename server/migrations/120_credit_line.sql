@@ -28,6 +28,7 @@ create table credit_rate_changes (
   primary key (credit_line_id, effective_from)
 );
 
+-- A purchase. Each has the id of the purchase code that paid for it.
 create table credit_txns (
   id uuid primary key,
   credit_line_id uuid not null references credit_lines,
@@ -46,6 +47,7 @@ create table credit_txns (
 
 create index credit_txns_line on credit_txns (credit_line_id, posted_at, id);
 create index credit_txns_user on credit_txns (user_id, posted_at, id);
+create index credit_txns_cashback on credit_txns (user_id, posted_at, id) where original_cashback > 0;
 
 -- Each has the id of the store's refund.
 create table credit_refunds (
@@ -84,6 +86,8 @@ create table statements (
 
   -- The stored position. Every column above is fixed at issue.
   paid centavos not null check (paid between 0 and total_due),
+  unpaid centavos not null check (unpaid between 0 and total_due - paid),
+  unpaid_minimum centavos not null check (unpaid_minimum between 0 and unpaid),
   status statement_status not null,
   is_notice_sent boolean not null,
   unique (credit_line_id, closed_at)
