@@ -57,15 +57,38 @@ exception when exclusion_violation then
   raise exception 'Another raffle runs during that period. Look in ops.raffles, and start this one at or after its draw_at.';
 end $$;
 
-create function ops.draw_raffle(id uuid, seed text) returns void
+create function lock_raffle(raffle_id uuid) returns raffles language plpgsql as $$
+declare
+  raffle raffles;
+begin
+  select * into raffle from raffles where id = raffle_id for update;
+  if not found then
+    raise exception 'There is no raffle with id %. Copy the id from ops.raffles.', raffle_id;
+  end if;
+  return raffle;
+end $$;
+
+create function ops.cancel_raffle(id uuid) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   raffle raffles;
 begin
-  select * into raffle from raffles where raffles.id = draw_raffle.id for no key update;
-  if not found then
-    raise exception 'There is no raffle with id %. Copy the id from ops.raffles.', id;
-  elsif raffle.status = 'open' then
+  -- Waits for uncommitted entries, which no foreign key protects.
+  lock table raffle_entries in share mode;
+  raffle := lock_raffle(id);
+  if exists (select from raffle_entries where raffle_id = raffle.id) then
+    raise exception 'Customers have entered this raffle, so it cannot be cancelled. Draw it after its draw_at.';
+  end if;
+  delete from raffles where raffles.id = raffle.id;
+  perform record_operator_action('cancel_raffle', to_jsonb(raffle));
+end $$;
+
+create function ops.draw_raffle(id uuid, seed text) returns void
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  raffle raffles := lock_raffle(id);
+begin
+  if raffle.status = 'open' then
     raise exception 'This raffle takes entries until % Manila time. Draw it once ops.raffles shows it as closed.',
       to_char(raffle.draw_at at time zone 'Asia/Manila', 'YYYY-MM-DD HH24:MI');
   elsif raffle.status = 'drawn' then
