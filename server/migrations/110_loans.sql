@@ -19,6 +19,8 @@ create table loans (
   penalty_rate rate not null,
   penalty_grace_days integer not null check (penalty_grace_days between 0 and 27),
   start_date date not null,
+  -- The installments whose penalty the operator has waived.
+  waived_seqs integer[] not null default '{}',
   written_off_on date,
   refunded_on date,
 
@@ -37,7 +39,6 @@ create table installments (
   due_date date not null,
   principal centavos not null check (principal >= 0),
   interest centavos not null check (interest >= 0),
-  is_penalty_waived boolean not null default false,
 
   -- The stored position. amount_due excludes the penalty, and amount_paid includes the part of it that is paid.
   amount_due centavos not null check (amount_due >= 0),
