@@ -3,8 +3,6 @@ import { connectDatabase } from "@lending/server/db/database.ts";
 import { migrateDatabase } from "@lending/server/db/migrate.ts";
 import { Client, escapeIdentifier } from "pg";
 
-export const DEFAULT_DATABASE_URL: string = "postgres://postgres:postgres@127.0.0.1:5432/lending_savings";
-
 export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }

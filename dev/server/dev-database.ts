@@ -8,6 +8,7 @@ const POOL_SIZE = 4;
 
 type DevTables = {
   "dev.clock": { offsetMs: number };
+  "dev.demo": { seededAt: Date };
   "dev.sms": { id: Generated<number>; phone: string; text: string };
   "dev.payments": {
     reference: string;

@@ -6,6 +6,8 @@ import type { Ports } from "@lending/server/ports.ts";
 import { loadMovableClock, type MovableClock } from "./clock/movable-clock.ts";
 import { addClockRoutes } from "./clock/routes.ts";
 import { type DevDatabase, openDevDatabase } from "./dev-database.ts";
+import { addCheckoutRoutes } from "./payments/checkout-routes.ts";
+import { allowFramedPayments } from "./payments/framed-payments.ts";
 import { addPaymentRoutes } from "./payments/routes.ts";
 import { createSimulatedProvider } from "./payments/simulated-provider.ts";
 import { createLoggedSmsSender } from "./sms/logged-sms-sender.ts";
@@ -50,5 +52,7 @@ export async function buildDevServer(config: Config, options: DevServerOptions =
   addClockRoutes(server, clock);
   addSmsRoutes(server.http, devDb);
   addPaymentRoutes(server, devDb);
+  await addCheckoutRoutes(server.http, devDb);
+  allowFramedPayments(server.http, config.appReturnUrl);
   return { ...server, clock, devDb };
 }

@@ -20,3 +20,6 @@ create table if not exists dev.payments (
   status text not null default 'pending' check (status in ('pending', 'succeeded', 'failed')),
   paid_at timestamptz check ((paid_at is not null) = (status = 'succeeded'))
 );
+
+-- Has a row once the demo data is complete.
+create table if not exists dev.demo (seeded_at timestamptz not null);

@@ -1,5 +1,5 @@
 import { existsSync } from "node:fs";
-import { DEFAULT_DATABASE_URL } from "@lending/dev-server/databases.ts";
+import { DEFAULT_DATABASE_URL } from "@lending/server/config.ts";
 
 const ENV_FILE = new URL("../../.env", import.meta.url);
 if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);

@@ -1,12 +1,8 @@
 // Generates the server's table types from the migrations. With --verify, fails if the committed types differ.
 import { fileURLToPath } from "node:url";
+import { DEFAULT_DATABASE_URL } from "@lending/server/config.ts";
 import { generate, IdentifierNode, PostgresDialect } from "kysely-codegen";
-import {
-  createMigratedDatabase,
-  DEFAULT_DATABASE_URL,
-  dropDatabase,
-  generateScratchUrl,
-} from "../databases.ts";
+import { createMigratedDatabase, dropDatabase, generateScratchUrl } from "../databases.ts";
 
 /** The TypeScript type of each SQL type or domain, given the parsers in server/db/database.ts. */
 const TYPE_NAMES = {

@@ -8,7 +8,7 @@ import type { DevDatabase } from "../dev-database.ts";
 import { failPendingPayment } from "./simulated-provider.ts";
 import { createSignedWebhook } from "./webhook.ts";
 
-const paramsSchema = z.object({ providerRef: createTextSchema(64) });
+export const paramsSchema = z.object({ providerRef: createTextSchema(64) });
 
 const outcomeSchema = z.object({
   outcome: z.enum(["succeeded", "failed"]),
