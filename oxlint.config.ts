@@ -2,7 +2,8 @@ import { defineConfig, type OxlintOverride } from "oxlint";
 
 /** A server feature may import only from the layers before its own. */
 const FEATURE_LAYERS = [
-  ["customers", "addresses"],
+  ["addresses"],
+  ["customers"],
   ["ledger", "notifications", "stores", "offers", "purchase-codes"],
   ["raffle"],
   ["kyc", "loans", "credit-line", "deposits"],
