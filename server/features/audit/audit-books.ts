@@ -2,7 +2,9 @@ import type { Context } from "../../context.ts";
 import { isAnyOf } from "../../db/bulk.ts";
 import type { Database } from "../../db/database.ts";
 import type { Products } from "../ledger/product.ts";
+import { checkCashback } from "./check-cashback.ts";
 import { checkJournal } from "./check-journal.ts";
+import { checkPayouts } from "./check-payouts.ts";
 import { checkPositions } from "./check-positions.ts";
 import { checkRepayments } from "./check-repayments.ts";
 import type { Discrepancy } from "./discrepancy.ts";
@@ -43,5 +45,7 @@ async function auditCustomers(db: Database, products: Products, userIds: string[
     ...(await checkPositions(db, products, accounts)),
     ...(await checkJournal(db, accounts)),
     ...(await checkRepayments(db, accounts)),
+    ...(await checkPayouts(db, userIds, accounts)),
+    ...(await checkCashback(db, userIds)),
   ];
 }
