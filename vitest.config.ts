@@ -7,7 +7,7 @@ export default defineConfig({
       {
         test: {
           name: "api",
-          include: ["tests/api/**/*.test.ts"],
+          include: ["tests/{api,contract}/**/*.test.ts"],
           globalSetup: "tests/support/global-setup.ts",
           env: { TZ: "UTC" },
           testTimeout: 120_000,

@@ -15,8 +15,8 @@ import { createApiClient } from "./api-client.ts";
 import { BASE_DATABASE_URL } from "./environment.ts";
 
 export interface WorldOptions extends Pick<DevServerOptions, "overridePorts"> {
-  /** Manila time: see `parseManilaTime`. */
-  startAt?: string;
+  /** An instant, or Manila time: see `parseManilaTime`. */
+  startAt?: Date | string;
   environment?: Record<string, string>;
 }
 
@@ -38,7 +38,8 @@ export async function startWorld({ startAt = "2027-01-15", environment, override
     FILE_STORE_DIRECTORY: await mkdtemp(join(tmpdir(), "lending-files-")),
     ...environment,
   });
-  const server = await buildDevServer(config, { startAt: parseManilaTime(startAt), overridePorts });
+  const startTime = typeof startAt === "string" ? parseManilaTime(startAt) : startAt;
+  const server = await buildDevServer(config, { startAt: startTime, overridePorts });
   await seedOffers(server.context.db);
   // The operating system chooses the port, so the public URL is known only after listening.
   config.publicUrl = await server.http.listen({ host: "127.0.0.1", port: 0 });
