@@ -1,3 +1,4 @@
 import type { Feature } from "../../feature.ts";
+import { addPosRoutes } from "./routes.ts";
 
-export const posFeature: Feature = {};
+export const posFeature: Feature = { addRoutes: addPosRoutes };
