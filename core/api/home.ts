@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { KYC_STATUSES } from "../profile.ts";
 import { accountCardSchema, dueSchema } from "./ledger.ts";
 import { payoutSchema } from "./payouts.ts";
 import { raffleBannerSchema } from "./raffle.ts";
@@ -35,7 +36,7 @@ export type OwedCause = z.output<typeof owedCauseSchema>;
 
 const homeSchema = z.object({
   fullName: z.string().nullable(),
-  kycStatus: z.enum(["none", "pending", "verified", "rejected"]),
+  kycStatus: z.enum(KYC_STATUSES),
   accounts: z.array(homeAccountSchema).describe("Open accounts, most urgent first"),
   applications: z
     .array(homeApplicationSchema)

@@ -1,6 +1,6 @@
 import { fromPesos } from "@lending/core/money.ts";
 import type { ApiClient } from "./api-client.ts";
-import { completePayment } from "./payments.ts";
+import { completeDuplicatePayments, completePayment } from "./payments.ts";
 import type { World } from "./world.ts";
 
 /** Nets ₱400.00 over 365 days. */
@@ -26,6 +26,17 @@ export async function openDeposit(
   const deposit = await createDeposit(customer, overrides);
   const funding = await completePayment(world, customer, toFundingRequest(deposit));
   return { ...(await customer.api.get(`/deposits/${deposit.id}`)), funding };
+}
+
+/** Pays for a new deposit twice, which leaves its principal owed back. Returns it with both repayments. */
+export async function overfundDeposit(
+  world: World,
+  customer: { api: ApiClient },
+  overrides?: Partial<typeof DEPOSIT_TERMS>,
+) {
+  const deposit = await createDeposit(customer, overrides);
+  const [funding, duplicate] = await completeDuplicatePayments(world, customer, toFundingRequest(deposit));
+  return { ...deposit, funding, duplicate };
 }
 
 /** Requests a payout of the deposit `depositId`, or without it of the money owed. */

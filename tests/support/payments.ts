@@ -26,11 +26,15 @@ export function reportOutcome(
   return world.api.post(`/dev/payments/${repayment.providerRef}`, body);
 }
 
+export function readRepayment({ api }: { api: ApiClient }, repayment: { id: string }) {
+  return api.get(`/repayments/${repayment.id}`);
+}
+
 /** Starts a repayment and has it succeed. Returns the succeeded repayment. */
 export async function completePayment(world: World, customer: { api: ApiClient }, request: PaymentRequest) {
   const repayment = await customer.api.post("/repayments", request);
   await reportOutcome(world, repayment, "succeeded");
-  return customer.api.get(`/repayments/${repayment.id}`);
+  return readRepayment(customer, repayment);
 }
 
 /** Starts the same repayment twice, then has both succeed in order. Returns them as they were when started. */

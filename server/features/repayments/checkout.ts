@@ -2,8 +2,7 @@ import type { RepaymentRefusal } from "@lending/core/api/repayments.ts";
 import type { Config } from "../../config.ts";
 import type { Context } from "../../context.ts";
 import { runTransaction } from "../../db/transaction.ts";
-import type { Checkout } from "../../ports.ts";
-import { runWithTimeout } from "../../timeout.ts";
+import { callProvider } from "./call-provider.ts";
 import { failRepayments } from "./fail-repayments.ts";
 
 export function getPaymentPageUrl(config: Config, repaymentId: string): string {
@@ -18,7 +17,7 @@ export async function ensureCheckout(
   context: Context,
   repaymentId: string,
 ): Promise<RepaymentRefusal | undefined> {
-  const { db, config, paymentProvider, logger } = context;
+  const { db, config } = context;
   const repayment = await db
     .selectFrom("repayments")
     .select(["id", "userId", "providerRef", "amount"])
@@ -33,13 +32,12 @@ export async function ensureCheckout(
     amount: repayment.amount,
     returnUrl: `${getPaymentPageUrl(config, repaymentId)}?returned=1`,
   };
-  let checkout: Checkout;
-  try {
-    checkout = await runWithTimeout(config.providerTimeoutMs, (signal) =>
-      paymentProvider.createCheckout(request, signal),
-    );
-  } catch (error) {
-    logger.error({ err: error, repaymentId }, "PaymentProvider.createCheckout failed");
+  const checkout = await callProvider(
+    context,
+    { method: "createCheckout", repaymentId },
+    (provider, signal) => provider.createCheckout(request, signal),
+  );
+  if (checkout === "unavailable") {
     await runTransaction(context, (tx) => failRepayments(tx, [repayment], "provider_unavailable"));
     return { code: "payment_provider_unavailable" };
   }

@@ -2,7 +2,7 @@ import type { Context } from "../../context.ts";
 import { isAnyOf, updateRows } from "../../db/bulk.ts";
 import type { Database } from "../../db/database.ts";
 import type { DueJob, OwnedRow } from "../../feature.ts";
-import { runWithTimeout } from "../../timeout.ts";
+import { callProvider, toCheckoutKey } from "./call-provider.ts";
 import { getNextPollTime } from "./poll-schedule.ts";
 import type { RepaymentRow } from "./read-repayment.ts";
 import { settlePayments } from "./settle-payments.ts";
@@ -32,13 +32,16 @@ function loadRepayments(db: Database, rows: OwnedRow[]): Promise<RepaymentRow[]>
 }
 
 async function pollPayment(context: Context, repayment: RepaymentRow): Promise<void> {
-  const checkoutKey = { reference: repayment.providerRef, checkoutId: repayment.providerCheckoutId };
+  const repaymentId = repayment.id;
+  const result = await callProvider(
+    context,
+    { method: "getPaymentResult", repaymentId },
+    (provider, signal) => provider.getPaymentResult(toCheckoutKey(repayment), signal),
+  );
+  if (result === "pending" || result === "unavailable") return;
   try {
-    const result = await runWithTimeout(context.config.providerTimeoutMs, (signal) =>
-      context.paymentProvider.getPaymentResult(checkoutKey, signal),
-    );
-    if (result !== "pending") await settlePayments(context, [result]);
+    await settlePayments(context, [result]);
   } catch (error) {
-    context.logger.warn({ err: error, repaymentId: repayment.id }, "Failed to poll a payment");
+    context.logger.error({ err: error, repaymentId }, "Failed to settle a polled payment");
   }
 }

@@ -3,8 +3,8 @@ import { createBatcher } from "../../batcher.ts";
 import type { Context } from "../../context.ts";
 import { addRoute } from "../../http/route.ts";
 import type { PaymentResult } from "../../ports.ts";
-import { createUnauthorizedError } from "../../refusal-error.ts";
-import { runWithTimeout } from "../../timeout.ts";
+import { createUnauthorizedError, RefusalError } from "../../refusal-error.ts";
+import { callProvider } from "./call-provider.ts";
 import { cancelRepayment } from "./cancel-repayment.ts";
 import { renderPaymentPage } from "./payment-page.ts";
 import { readRepayment } from "./read-repayment.ts";
@@ -38,9 +38,10 @@ export function addRepaymentRoutes(server: FastifyInstance, context: Context): v
   );
 
   addRoute(server, "POST /webhooks/payments", async ({ body, request }) => {
-    const results = await runWithTimeout(context.config.providerTimeoutMs, (signal) =>
-      context.paymentProvider.parseWebhook(body, request.headers, signal),
+    const results = await callProvider(context, { method: "parseWebhook" }, (provider, signal) =>
+      provider.parseWebhook(body, request.headers, signal),
     );
+    if (results === "unavailable") throw new RefusalError({ code: "payment_provider_unavailable" }, 503);
     if (results === "invalid") throw createUnauthorizedError();
     await Promise.all(results.map(settlePayment));
   });

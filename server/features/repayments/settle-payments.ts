@@ -1,4 +1,5 @@
 import { getEffectiveTime } from "@lending/core/payment.ts";
+import type { Logger } from "pino";
 import type { Context } from "../../context.ts";
 import { isAnyOf, updateRows } from "../../db/bulk.ts";
 import { runTransaction, type Transaction } from "../../db/transaction.ts";
@@ -21,14 +22,14 @@ export function settlePayments(context: Context, results: PaymentResult[]): Prom
     results.filter((result) => result.status === "succeeded").map((result) => [result.reference, result]),
   );
   return runTransaction(context, async (tx) => {
+    await lockPayers(tx, references, context.logger);
     const succeeded: (SucceededPayment & { paidAt: Date })[] = [];
     const failed: OwnedRow[] = [];
-    for (const repayment of await lockUnsettledRepayments(tx, references)) {
+    for (const repayment of await loadUnsettledRepayments(tx, references)) {
       const success = successByReference.get(repayment.providerRef);
       if (success) {
-        // The provider's clock can run ahead of ours, and a fact must not be dated in the future.
-        const paidAt = success.paidAt < tx.now ? success.paidAt : tx.now;
-        const effectiveAt = getEffectiveTime(repayment.createdAt, paidAt);
+        const paidAt = capAtNow(success.paidAt, tx.now);
+        const effectiveAt = capAtNow(getEffectiveTime(repayment.createdAt, paidAt), tx.now);
         succeeded.push({ ...repayment, amount: success.amount, paidAt, effectiveAt });
       } else {
         failed.push(repayment);
@@ -51,14 +52,32 @@ export function settlePayments(context: Context, results: PaymentResult[]): Prom
   });
 }
 
-/** The second read is the duplicate guard: under the lock, it omits whatever another transaction has credited. */
-async function lockUnsettledRepayments(tx: Transaction, references: string[]): Promise<UnsettledRepayment[]> {
-  const query = tx.db
+/** The provider's clock, or another server's, can run ahead of ours, and a fact must not be dated in the future. */
+function capAtNow(instant: Date, now: Date): Date {
+  return instant < now ? instant : now;
+}
+
+/** An unknown reference is logged: after a restore from backup, it can be money that was taken and not credited. */
+async function lockPayers(tx: Transaction, references: string[], logger: Logger): Promise<void> {
+  const repayments = await tx.db
+    .selectFrom("repayments")
+    .select(["userId", "providerRef"])
+    .where(isAnyOf("providerRef", references))
+    .execute();
+  const knownReferences = new Set(repayments.map((repayment) => repayment.providerRef));
+  for (const reference of new Set(references).difference(knownReferences)) {
+    logger.warn({ reference }, "No repayment has the reference of a payment result");
+  }
+  const userIds = repayments.map((repayment) => repayment.userId);
+  await lockCustomers(tx, userIds);
+}
+
+/** The duplicate guard: read under the customers' locks, it omits whatever another transaction has credited. */
+function loadUnsettledRepayments(tx: Transaction, references: string[]): Promise<UnsettledRepayment[]> {
+  return tx.db
     .selectFrom("repayments")
     .select(["id", "userId", "accountId", "product", "providerRef", "createdAt"])
     .where(isAnyOf("providerRef", references))
-    .where("status", "in", ["pending", "failed"]);
-  const userIds = (await query.execute()).map((repayment) => repayment.userId);
-  await lockCustomers(tx, userIds);
-  return query.execute();
+    .where("status", "in", ["pending", "failed"])
+    .execute();
 }
