@@ -5,3 +5,6 @@ export interface LiveEvent {
   id: string;
   status: string;
 }
+
+/** `ready` follows authentication, and is repeated if events may have been lost. The app then reads again. */
+export type LiveMessage = { type: "ready" } | LiveEvent;

@@ -1,3 +1,4 @@
 import type { Feature } from "../../feature.ts";
+import { addLiveRoutes } from "./routes.ts";
 
-export const liveFeature: Feature = {};
+export const liveFeature: Feature = { addRoutes: addLiveRoutes };
