@@ -1,3 +1,4 @@
+import { glob } from "node:fs/promises";
 import { signAccessToken, verifyRefreshToken } from "@lending/server/features/auth/tokens.ts";
 import sharp from "sharp";
 import { type ApiClient, createApiClient } from "./api-client.ts";
@@ -90,4 +91,9 @@ export async function createVerifiedCustomer(
 export async function blockByLocation(world: World, { phone }: { phone: string }) {
   await signIn(world, phone, { location: DUBAI });
   await signIn(world, phone, { location: DUBAI });
+}
+
+/** The paths of the encrypted photos in the file store. */
+export function listPhotoFiles(world: World) {
+  return Array.fromAsync(glob(`${world.config.fileStoreDirectory}/kyc/*/*`));
 }

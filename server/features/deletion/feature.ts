@@ -1,3 +1,8 @@
 import type { Feature } from "../../feature.ts";
+import { eraseCustomers } from "./erase-customers.ts";
+import { addDeletionRoutes } from "./routes.ts";
 
-export const deletionFeature: Feature = {};
+export const deletionFeature: Feature = {
+  addRoutes: addDeletionRoutes,
+  dueJobs: [{ table: "pendingErasures", batchSize: 100, processRows: eraseCustomers }],
+};

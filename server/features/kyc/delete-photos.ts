@@ -32,12 +32,12 @@ export const deletePhotosJob: DueJob = {
   },
 };
 
-/** Deletes the customer's submissions, and leaves their photos for `deletePhotosJob`. */
+/** Deletes the customer's submissions, and backdates their photos so that the same run of due work deletes them. */
 export async function eraseKyc(tx: Transaction, userIds: string[]): Promise<void> {
   await tx.db.deleteFrom("kycDocuments").where(isAnyOf("userId", userIds)).execute();
   await tx.db
     .updateTable("kycPhotos")
-    .set({ status: "discarded", attentionAt: tx.now })
+    .set({ status: "discarded", attentionAt: new Date(0) })
     .where(isAnyOf("userId", userIds))
     .execute();
 }
