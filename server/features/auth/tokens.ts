@@ -1,4 +1,4 @@
-import { createSecretKey, type KeyObject } from "node:crypto";
+import { subtle, type webcrypto } from "node:crypto";
 import type { Tokens } from "@lending/core/api/auth.ts";
 import { MINUTE_MS } from "@lending/core/day.ts";
 import { errors, jwtVerify, type JWTVerifyOptions, SignJWT } from "jose";
@@ -20,8 +20,8 @@ type TokenContext = Pick<Context, "config" | "clock">;
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 const ALGORITHM = "HS256";
 
-/** jose imports a KeyObject once, but raw bytes on every call. */
-const keysBySecret = new Map<string, KeyObject>();
+/** Given anything but a CryptoKey, jose imports the secret again on every request. */
+const keysBySecret = new Map<string, Promise<webcrypto.CryptoKey>>();
 
 export async function signTokens(context: TokenContext, claims: RefreshClaims): Promise<Tokens> {
   const refreshToken = await new SignJWT({
@@ -31,11 +31,11 @@ export async function signTokens(context: TokenContext, claims: RefreshClaims): 
   })
     .setProtectedHeader({ alg: ALGORITHM })
     .setAudience("refresh")
-    .sign(getSigningKey(context));
+    .sign(await getSigningKey(context));
   return { accessToken: await signAccessToken(context, claims), refreshToken };
 }
 
-export function signAccessToken(
+export async function signAccessToken(
   context: TokenContext,
   { userId, sessionId }: CustomerPrincipal,
 ): Promise<string> {
@@ -43,7 +43,7 @@ export function signAccessToken(
     .setProtectedHeader({ alg: ALGORITHM })
     .setAudience("access")
     .setExpirationTime(new Date(context.clock.now().getTime() + ACCESS_TOKEN_LIFETIME_MS))
-    .sign(getSigningKey(context));
+    .sign(await getSigningKey(context));
 }
 
 /** Checks the signature and the expiry, but not that the session still exists. */
@@ -71,7 +71,7 @@ async function verifyToken<Claims>(
 ): Promise<Claims | undefined> {
   const options: JWTVerifyOptions = { algorithms: [ALGORITHM], audience, currentDate: context.clock.now() };
   try {
-    const { payload } = await jwtVerify<Claims>(token, getSigningKey(context), options);
+    const { payload } = await jwtVerify<Claims>(token, await getSigningKey(context), options);
     return payload;
   } catch (error) {
     if (error instanceof errors.JOSEError) return undefined;
@@ -79,8 +79,13 @@ async function verifyToken<Claims>(
   }
 }
 
-function getSigningKey({ config }: TokenContext): KeyObject {
-  const key = keysBySecret.get(config.tokenSecret) ?? createSecretKey(config.tokenSecret, "utf8");
-  keysBySecret.set(config.tokenSecret, key);
+function getSigningKey({ config: { tokenSecret } }: TokenContext): Promise<webcrypto.CryptoKey> {
+  const key =
+    keysBySecret.get(tokenSecret) ??
+    subtle.importKey("raw", Buffer.from(tokenSecret), { name: "HMAC", hash: "SHA-256" }, false, [
+      "sign",
+      "verify",
+    ]);
+  keysBySecret.set(tokenSecret, key);
   return key;
 }

@@ -1,13 +1,18 @@
 import { mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { sql } from "kysely";
+import type { Config } from "../../config.ts";
 import type { Context } from "../../context.ts";
 import { runWithTimeout } from "../../timeout.ts";
 import { decryptPhoto } from "./photo-encryption.ts";
 
+interface ExportContext extends Pick<Context, "db" | "fileStore"> {
+  config: Pick<Config, "photoKeys" | "providerTimeoutMs">;
+}
+
 /** Decrypts the photos of the customer's latest submission into `outputDirectory`. Returns the files' paths. */
 export async function exportKycPhotos(
-  { db, config, fileStore }: Pick<Context, "db" | "config" | "fileStore">,
+  { db, config, fileStore }: ExportContext,
   userId: string,
   outputDirectory: string,
 ): Promise<string[]> {

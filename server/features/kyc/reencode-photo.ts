@@ -16,18 +16,21 @@ sharp.cache(false);
 
 /** Returns an upright JPEG of bounded size, with none of the input's metadata. */
 export async function reencodePhoto(input: Buffer): Promise<Buffer> {
-  await assertSupportedImage(input);
   if (limitConcurrency.pendingCount >= MAX_QUEUED_PHOTOS) {
     throw new RefusalError({ code: "rate_limited", retryAfterSeconds: 2 }, 429);
   }
-  return limitConcurrency(() =>
-    sharp(input, { autoOrient: true, failOn: "error" })
-      .resize(MAX_OUTPUT_SIDE_PIXELS, MAX_OUTPUT_SIDE_PIXELS, { fit: "inside", withoutEnlargement: true })
-      .flatten({ background: "white" })
-      .jpeg({ quality: 85 })
-      .toBuffer()
-      .catch(refuseUnreadablePhoto),
-  );
+  return limitConcurrency(() => convertToJpeg(input));
+}
+
+async function convertToJpeg(input: Buffer): Promise<Buffer> {
+  await assertSupportedImage(input);
+  // Some phones write JPEGs that decode with warnings, which the default failOn would refuse.
+  return sharp(input, { autoOrient: true, failOn: "error" })
+    .resize(MAX_OUTPUT_SIDE_PIXELS, MAX_OUTPUT_SIDE_PIXELS, { fit: "inside", withoutEnlargement: true })
+    .flatten({ background: "white" })
+    .jpeg({ quality: 85 })
+    .toBuffer()
+    .catch(refuseUnreadablePhoto);
 }
 
 /** Reads only the header. The signature check keeps the input away from sharp's other decoders, such as SVG's. */
