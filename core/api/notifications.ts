@@ -69,15 +69,10 @@ export type FeedItem = z.output<typeof feedItemSchema>;
 
 export const notificationRoutes = {
   "GET /notifications": {
-    summary: "List the customer's notifications",
+    summary: "List the customer's notifications. GET /home counts the unread ones",
     auth: "customer",
     query: pageQuerySchema,
     response: createPageSchema(feedItemSchema),
-  },
-  "GET /notifications/unread": {
-    summary: "Count unread notifications, up to 100",
-    auth: "customer",
-    response: z.object({ count: z.int() }),
   },
   "POST /notifications/read": {
     summary: "Mark notifications as read",

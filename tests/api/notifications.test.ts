@@ -18,7 +18,7 @@ async function readFeed(customer) {
 }
 
 async function countUnread(customer) {
-  return (await customer.api.get("/notifications/unread")).count;
+  return (await customer.api.get("/home")).unreadCount;
 }
 
 function markRead(customer, through) {

@@ -4,12 +4,8 @@ import { awardRaffleEntries } from "@lending/server/features/raffle/award-entrie
 import { expect, test } from "vitest";
 import { signIn } from "../support/customers.ts";
 import { readAllPages } from "../support/pages.ts";
-import { PERMIT_NUMBER, PRIZES, startRaffle, visitDaily } from "../support/raffle.ts";
+import { countEntries, PERMIT_NUMBER, PRIZES, startRaffle, visitDaily } from "../support/raffle.ts";
 import { createTestWorld } from "../support/test-world.ts";
-
-async function countEntries(customer) {
-  return (await customer.api.get("/raffle")).entryCountByReason;
-}
 
 test("signing in twice in a day earns one entry", async () => {
   const world = await createTestWorld();

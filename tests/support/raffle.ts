@@ -32,3 +32,8 @@ export async function visitDaily(world: World, customer: Customer, dayCount: num
     await customer.api.post("/raffle/visits");
   }
 }
+
+/** The customer's entries in the latest raffle, by reason. */
+export async function countEntries(customer: Customer) {
+  return (await customer.api.get("/raffle")).entryCountByReason;
+}

@@ -1,16 +1,12 @@
 import type { Feature } from "../../feature.ts";
 import { addRoute } from "../../http/route.ts";
 import { listNotifications } from "./list-notifications.ts";
-import { buildUnreadCountQuery, markNotificationsRead } from "./unread.ts";
+import { markNotificationsRead } from "./mark-read.ts";
 
 export const notificationsFeature: Feature = {
   addRoutes: (server, context) => {
     addRoute(server, "GET /notifications", ({ userId, query }) =>
       listNotifications(context.db, userId, query.cursor),
-    );
-
-    addRoute(server, "GET /notifications/unread", ({ userId }) =>
-      buildUnreadCountQuery(context.db, userId).executeTakeFirstOrThrow(),
     );
 
     addRoute(server, "POST /notifications/read", ({ userId, body }) =>

@@ -2,7 +2,6 @@ import type { FeedItem } from "@lending/core/api/notifications.ts";
 import type { Page } from "@lending/core/api/schemas.ts";
 import type { Database } from "../../db/database.ts";
 import { paginateQuery, toPage } from "../../db/pagination.ts";
-import { selectReadThrough } from "./unread.ts";
 
 export async function listNotifications(
   db: Database,
@@ -12,11 +11,18 @@ export async function listNotifications(
   const query = db
     .selectFrom("notifications")
     .select(["id", "createdAt", "event"])
-    .select((eb) => eb("createdAt", "<=", selectReadThrough(userId)).$castTo<boolean>().as("isRead"))
+    .select(
+      db.selectFrom("notificationReads").select("readThrough").where("userId", "=", userId).as("readThrough"),
+    )
     .where("userId", "=", userId);
   return toPage(
     await paginateQuery(query, { time: "createdAt", id: "id" }, cursor).execute(),
     ({ createdAt, id }) => ({ time: createdAt, id }),
-    ({ event, id, createdAt, isRead }) => ({ ...event, id, createdAt: createdAt.toISOString(), isRead }),
+    ({ event, id, createdAt, readThrough }) => ({
+      ...event,
+      id,
+      createdAt: createdAt.toISOString(),
+      isRead: readThrough !== null && createdAt <= readThrough,
+    }),
   );
 }

@@ -1,19 +1,12 @@
 import type { Raffle, RaffleEntry } from "@lending/core/api/raffle.ts";
 import type { Page } from "@lending/core/api/schemas.ts";
 import type { RaffleReason } from "@lending/core/raffle.ts";
-import { type Selectable, type SelectQueryBuilder, sql } from "kysely";
+import type { Selectable } from "kysely";
 import type { Context } from "../../context.ts";
 import type { Database } from "../../db/database.ts";
 import { paginateQuery, toPage } from "../../db/pagination.ts";
-import type { DB, Raffles } from "../../db/schema.generated.ts";
+import type { Raffles } from "../../db/schema.generated.ts";
 import { createNotFoundError } from "../../refusal-error.ts";
-
-interface RaffleBannerRow {
-  id: string;
-  drawAt: Date;
-  topPrize: string;
-  entryCount: number;
-}
 
 export async function readRaffle(
   context: Context,
@@ -56,21 +49,6 @@ export async function listRaffleEntries(
     ({ createdAt, id }) => ({ time: createdAt, id }),
     (entry) => ({ ...entry, createdAt: entry.createdAt.toISOString() }),
   );
-}
-
-/** Selects one row while a raffle is open at `now`, and otherwise none. */
-export function buildRaffleBannerQuery(
-  db: Database,
-  userId: string,
-  now: Date,
-): SelectQueryBuilder<DB, "raffles", RaffleBannerRow> {
-  const entryCount = sql<number>`(
-    select count(*) from raffle_entries where raffle_id = raffles.id and user_id = ${userId})`;
-  return db
-    .selectFrom("raffles")
-    .select(["id", "drawAt", sql<string>`prizes[1]`.as("topPrize"), entryCount.as("entryCount")])
-    .where("startsAt", "<=", now)
-    .where("drawAt", ">", now);
 }
 
 /** The raffle `raffleId`, or without it the latest. A raffle stays hidden until it starts. */
