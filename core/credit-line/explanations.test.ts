@@ -8,8 +8,8 @@ import {
   explainMinimumDue,
   explainStatementInterest,
 } from "./explanations.ts";
-import { historyArbitrary, PROPERTY_OPTIONS } from "./history.fixture.ts";
-import { addPayment, createRevolvingLine, refreshLine } from "./line.fixture.ts";
+import { addPayment, createRevolvingLine, refreshLine } from "./test-fixtures.ts";
+import { historyArbitrary, PROPERTY_OPTIONS } from "./test-histories.ts";
 
 const positionArbitrary = historyArbitrary.map(({ line, today }) => refreshLine(line, today));
 

@@ -8,7 +8,7 @@ import {
   createRevolvingLine,
   refreshLine,
   reversePayment,
-} from "./line.fixture.ts";
+} from "./test-fixtures.ts";
 
 function createLineWithPurchase() {
   const line = createLine();

@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { fromPesos } from "../money.ts";
-import { addPayment, addPurchase, createLine, createRevolvingLine, refreshLine } from "./line.fixture.ts";
 import { checkPurchase } from "./purchase.ts";
+import { addPayment, addPurchase, createLine, createRevolvingLine, refreshLine } from "./test-fixtures.ts";
 
 describe("₱10,000 bought on July 16, and ₱900 paid on September 15", () => {
   test("the August statement is 9,900.00 with a minimum of 500.00", () => {

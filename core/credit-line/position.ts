@@ -37,13 +37,15 @@ export function computeLinePosition(facts: LineFacts, payments: TimedPayment[], 
   const dues = computeDues(facts.id, statements);
   const minimumDue = sumAmounts(dues.map((due) => due.amount));
   const interestCharged = addAmounts(state.interestPaid, balance.chargedInterest);
+  const { status, freezeReason } = getStatus(facts, statements);
   return {
-    ...getStatus(facts, statements),
+    status,
+    freezeReason,
     // A reversed payment can leave a debt on a closed line, which then returns to Home until it is paid.
     isOpen: facts.closedAt === null || payoff > 0,
     limit: facts.limit,
     balance: used,
-    available: facts.closedAt === null ? getAvailable(facts.limit, used) : ZERO,
+    available: getAvailable(status, facts.limit, used),
     payoff,
     minimumDue,
     statementBalance: getMaxAmount(statements.at(-1)?.unpaid ?? ZERO, minimumDue),

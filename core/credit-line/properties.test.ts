@@ -5,10 +5,10 @@ import { roundUp, sumAmounts } from "../money.ts";
 import { toRatio } from "../rate.ts";
 import { computeRemainingCashback, MONTHLY_CASHBACK_CAP } from "./cashback.ts";
 import { getNextPeriodEnd, getPeriodEnd } from "./cycle.ts";
-import { FIRST_DAY, historyArbitrary, PROPERTY_OPTIONS } from "./history.fixture.ts";
-import { addPayment, refreshLine, sumMonthCashback, sumRefunds } from "./line.fixture.ts";
 import { computeLinePosition } from "./position.ts";
 import { previewLinePayment } from "./repay.ts";
+import { addPayment, refreshLine, sumMonthCashback, sumRefunds } from "./test-fixtures.ts";
+import { FIRST_DAY, historyArbitrary, PROPERTY_OPTIONS } from "./test-histories.ts";
 
 /** For each payment by index: the days until its news arrives, and then until it is reversed. */
 const newsArbitrary = fc.array(

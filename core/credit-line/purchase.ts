@@ -9,8 +9,8 @@ export type LineStatus = "active" | "frozen" | "closed";
 export type PurchaseRefusal = { code: "line_not_active" } | { code: "over_available"; available: Centavos };
 
 /** Interest or a lowered limit can take `used` above `limit`. */
-export function getAvailable(limit: Centavos, used: Centavos): Centavos {
-  return getMaxAmount(ZERO, subtractAmounts(limit, used));
+export function getAvailable(status: LineStatus, limit: Centavos, used: Centavos): Centavos {
+  return status === "closed" ? ZERO : getMaxAmount(ZERO, subtractAmounts(limit, used));
 }
 
 export function checkPurchase(

@@ -6,8 +6,8 @@ import { roundHalfUp, sumAmounts } from "../money.ts";
 import { RATE_SCALE, toRatio } from "../rate.ts";
 import { computeRemainingCashback } from "./cashback.ts";
 import { getInterestFreeUntil } from "./cycle.ts";
-import { FIRST_DAY, historyArbitrary, PROPERTY_OPTIONS } from "./history.fixture.ts";
-import { refreshLine } from "./line.fixture.ts";
+import { refreshLine } from "./test-fixtures.ts";
+import { FIRST_DAY, historyArbitrary, PROPERTY_OPTIONS } from "./test-histories.ts";
 
 function chargeInterest(model) {
   model.interest.unpaid += roundHalfUp(model.scaledAccrual, RATE_SCALE * 30n);

@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 import { addDays } from "../day.ts";
 import { fromPesos } from "../money.ts";
-import { addPayment, addPurchase, createLine, createRevolvingLine, refreshLine } from "./line.fixture.ts";
 import { checkLinePayment, listLineRepayOptions, previewLinePayment } from "./repay.ts";
+import { addPayment, addPurchase, createLine, createRevolvingLine, refreshLine } from "./test-fixtures.ts";
 
 function getPositionWithOpenStatement() {
   const line = createLine();

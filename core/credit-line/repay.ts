@@ -19,7 +19,7 @@ import { getAvailable } from "./purchase.ts";
 
 export type LineSummary = Pick<
   LinePosition,
-  "limit" | "payoff" | "minimumDue" | "statementBalance" | "dues" | "lineBalance" | "nextRate"
+  "status" | "limit" | "payoff" | "minimumDue" | "statementBalance" | "dues" | "lineBalance" | "nextRate"
 >;
 
 export interface LineRepayOption {
@@ -73,7 +73,7 @@ export function previewLinePayment(line: LineSummary, amount: Centavos): LinePay
   return {
     covered,
     used,
-    available: getAvailable(line.limit, used),
+    available: getAvailable(line.status, line.limit, used),
     payoff: getPayoff(balance),
     minimumDue: getMaxAmount(ZERO, subtractAmounts(line.minimumDue, amount)),
     statementBalance: getMaxAmount(ZERO, subtractAmounts(line.statementBalance, amount)),

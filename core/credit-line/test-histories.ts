@@ -3,8 +3,15 @@ import { addDays, type Day, toDay } from "../day.ts";
 import { type Centavos, multiplyAmount, subtractAmounts, toCentavos } from "../money.ts";
 import { fromScaledRate } from "../rate.ts";
 import { getRateChangeDay } from "./cycle.ts";
-import { addPayment, addPurchase, addRefund, createLine, sumRefunds, type TestLine } from "./line.fixture.ts";
 import { computeLinePosition } from "./position.ts";
+import {
+  addPayment,
+  addPurchase,
+  addRefund,
+  createLine,
+  sumRefunds,
+  type TestLine,
+} from "./test-fixtures.ts";
 
 /** A line with facts up to `today`, and no statement stored yet. */
 export interface History {
