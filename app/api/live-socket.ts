@@ -1,0 +1,52 @@
+import type { LiveEvent, LiveMessage } from "@lending/core/api/live.ts";
+import { getBackoffDelay } from "./backoff.ts";
+import type { CustomerClient } from "./customer-client.ts";
+
+/** The access token has expired, or the sign-in has ended. */
+const UNAUTHORIZED_CLOSE_CODE = 4401;
+
+interface LiveSocketOptions {
+  apiUrl: string;
+  client: CustomerClient;
+  /** Responses read before `missedUntil`, in epoch milliseconds, may have changed without an event. */
+  onEventsMissed: (missedUntil: number) => void;
+  onEvent: (event: LiveEvent) => void;
+}
+
+/** Keeps a connection to /live, reconnecting with back-off, until the returned function is called. */
+export function openLiveSocket({ apiUrl, client, onEventsMissed, onEvent }: LiveSocketOptions): () => void {
+  let socket: WebSocket;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+
+  function connectSocket(): void {
+    const connectStartedAt = Date.now();
+    let wasReady = false;
+    const { accessToken } = client.getTokens();
+    socket = new WebSocket(`${apiUrl.replace(/^http/, "ws")}/live`);
+    socket.onopen = () => socket.send(JSON.stringify({ token: accessToken }));
+    socket.onmessage = ({ data }) => {
+      const message: LiveMessage = JSON.parse(data);
+      if (message.type !== "ready") return onEvent(message);
+      failureCount = 0;
+      // The server repeats `ready` when it may have lost events.
+      onEventsMissed(wasReady ? Date.now() : connectStartedAt);
+      wasReady = true;
+    };
+    socket.onclose = ({ code }) => {
+      reconnectTimer = setTimeout(connectSocket, getBackoffDelay(failureCount));
+      failureCount += 1;
+      // The client handles a refused refresh. After any other failure the next connection tries again.
+      if (code === UNAUTHORIZED_CLOSE_CODE) client.refreshTokens(accessToken).catch(() => {});
+    };
+  }
+
+  connectSocket();
+  return () => {
+    clearTimeout(reconnectTimer);
+    socket.onopen = null;
+    socket.onmessage = null;
+    socket.onclose = null;
+    socket.close();
+  };
+}

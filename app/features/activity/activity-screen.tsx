@@ -1,0 +1,1 @@
+export { PlaceholderScreen as ActivityScreen } from "../../navigation/placeholder-screen.tsx";

@@ -1,0 +1,3 @@
+export const applications = {
+  title: "Application",
+} as const;

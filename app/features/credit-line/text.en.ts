@@ -1,0 +1,3 @@
+export const creditLine = {
+  title: "Credit line",
+} as const;

@@ -1,0 +1,3 @@
+export const deposits = {
+  title: "Time deposit",
+} as const;

@@ -1,0 +1,3 @@
+export const kyc = {
+  title: "Set up your profile",
+} as const;

@@ -1,0 +1,1 @@
+export { PlaceholderScreen as ProductsScreen } from "../../navigation/placeholder-screen.tsx";

@@ -1,0 +1,12 @@
+import type { Screens } from "../../navigation/params.ts";
+import { PlaceholderScreen } from "../../navigation/placeholder-screen.tsx";
+
+export type RepaymentsParams = {
+  Repay: { product: "product" | "moto" | "credit"; accountId: string; installmentId?: string };
+  Repayment: { id: string };
+};
+
+export const repaymentsScreens: Screens<RepaymentsParams> = {
+  Repay: PlaceholderScreen,
+  Repayment: PlaceholderScreen,
+};

@@ -1,0 +1,3 @@
+export const repayments = {
+  title: "Payment",
+} as const;
