@@ -1,7 +1,6 @@
 import { z } from "zod";
 import type { LoanRequestRefusal } from "../loan/request.ts";
 import type { Centavos } from "../money.ts";
-import type { PurchaseCodeRefusal } from "../purchase-code.ts";
 import { loanStoreSchema, quoteSchema } from "./loans.ts";
 import { issuerSchema } from "./offers.ts";
 import type { RouteTable } from "./route-spec.ts";
@@ -20,7 +19,6 @@ import {
 
 export type ApplicationRefusal =
   | LoanRequestRefusal
-  | PurchaseCodeRefusal
   | { code: "application_already_open"; applicationId: string }
   | { code: "application_closed" }
   /** The store is unknown, or does not take product loans. */

@@ -8,7 +8,6 @@ import {
   roundUp,
   subtractAmounts,
   sumAmounts,
-  ZERO,
 } from "../money.ts";
 import { toRatio } from "../rate.ts";
 import { solveMonthlyEir } from "./effective-rate.ts";
