@@ -1,5 +1,5 @@
 import type { Context } from "../../context.ts";
-import { isAnyOf } from "../../db/bulk.ts";
+import { hasSession } from "../auth/session-lookup.ts";
 import { CLOSE_CODES, type Connection, sendMessage } from "./connections.ts";
 
 /** Terminates each socket that has not answered the previous ping, and pings the others. */
@@ -13,18 +13,11 @@ export function sendHeartbeats(connections: Connection[]): void {
 
 /** Covers a `session` event that never reached this server. After a failure, the next heartbeat checks again. */
 export async function closeEndedSessions({ db, logger }: Context, connections: Connection[]): Promise<void> {
-  if (connections.length === 0) return;
-  const sessionIds = connections.map((connection) => connection.sessionId);
+  const checks = connections.map(async ({ socket, sessionId }) => {
+    if (!(await hasSession(db, sessionId))) socket.close(CLOSE_CODES.unauthorized);
+  });
   try {
-    const liveSessions = await db
-      .selectFrom("sessions")
-      .select("id")
-      .where(isAnyOf("id", sessionIds))
-      .execute();
-    const liveSessionIds = new Set(liveSessions.map((session) => session.id));
-    for (const { socket, sessionId } of connections) {
-      if (!liveSessionIds.has(sessionId)) socket.close(CLOSE_CODES.unauthorized);
-    }
+    await Promise.all(checks);
   } catch (error) {
     logger.warn({ err: error }, "Failed to check the sessions of open sockets");
   }
