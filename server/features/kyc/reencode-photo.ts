@@ -1,6 +1,7 @@
 import pLimit from "p-limit";
 import sharp from "sharp";
 import { RefusalError } from "../../refusal-error.ts";
+import { createBusyError } from "./upload-limits.ts";
 
 const JPEG_SIGNATURE = Buffer.from("ffd8ff", "hex");
 const PNG_SIGNATURE = Buffer.from("89504e470d0a1a0a", "hex");
@@ -16,9 +17,7 @@ sharp.cache(false);
 
 /** Returns an upright JPEG of bounded size, with none of the input's metadata. */
 export async function reencodePhoto(input: Buffer): Promise<Buffer> {
-  if (limitConcurrency.pendingCount >= MAX_QUEUED_PHOTOS) {
-    throw new RefusalError({ code: "rate_limited", retryAfterSeconds: 2 }, 429);
-  }
+  if (limitConcurrency.pendingCount >= MAX_QUEUED_PHOTOS) throw createBusyError();
   return limitConcurrency(() => convertToJpeg(input));
 }
 
