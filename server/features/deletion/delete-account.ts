@@ -7,6 +7,7 @@ import { cancelOpenApplications } from "../applications/cancel-application.ts";
 import { revokeAccess } from "../auth/sign-out.ts";
 import { closeCreditLine } from "../credit-line/close-credit-line.ts";
 import { lockActiveCustomer } from "../customers/eligibility.ts";
+import { discardUnfundedDeposits } from "../deposits/discard-deposit.ts";
 import { checkDeletion } from "./check-deletion.ts";
 
 /** Frees the number for a new account. The records stay until retention ends. */
@@ -16,6 +17,7 @@ export async function deleteAccount(tx: Transaction, userId: string): Promise<vo
   if (refusal) throw new RefusalError(refusal, 409);
 
   await cancelOpenApplications(tx, userId);
+  await discardUnfundedDeposits(tx, userId);
   await closeCreditLine(tx, userId);
   await revokeAccess(tx, userId);
   await tx.db.updateTable("users").set({ deletedAt: tx.now }).where("id", "=", userId).execute();
