@@ -8,16 +8,15 @@ import { loadRepaymentRow } from "./read-repayment.ts";
 
 /** Follows `ops.record_payment`, which has no clock with which to keep `paid_at` out of the future. */
 export async function creditRecordedPayment(tx: Transaction, { id }: OwnedRow): Promise<void> {
-  // No row matches if the operator has already reversed the payment.
-  const payments = await tx.db
+  const payment = await tx.db
     .updateTable("repayments")
     .set({ createdAt: tx.now, paidAt: sql`least(paid_at, ${tx.now})` })
     .where("id", "=", id)
-    .where("status", "=", "succeeded")
-    .returning(["id", "userId", "accountId", "product", "amount", "paidAt as effectiveAt"])
+    .returning(["id", "userId", "accountId", "product", "amount", "status", "paidAt as effectiveAt"])
     .$narrowType<{ effectiveAt: NotNull }>()
-    .execute();
-  await creditPayments(tx, payments);
+    .executeTakeFirstOrThrow();
+  // The operator may already have reversed it.
+  if (payment.status === "succeeded") await creditPayments(tx, [payment]);
 }
 
 /** Follows `ops.reverse_payment`, which has already removed the payment from the account's facts. */
