@@ -30,7 +30,7 @@ export type InboxHandler = (tx: Transaction, subject: OwnedRow) => Promise<unkno
 export interface Feature {
   addRoutes?: (server: FastifyInstance, context: Context) => void | Promise<void>;
   dueJobs?: DueJob[];
-  /** Due work that belongs to no customer. Runs before the jobs, on any number of servers at once. */
+  /** Due work that belongs to no customer. Runs beside the jobs, on any number of servers at once. */
   runGlobalDueWork?: (context: Context, now: Date) => Promise<void>;
   /** Keyed by the topic given to the `add_to_inbox` trigger. */
   inboxHandlers?: Record<string, InboxHandler>;

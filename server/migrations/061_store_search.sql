@@ -12,6 +12,7 @@ return array_remove(
 -- row estimates; with exact terms, the planner uses this index for rare ones and the primary key for common ones.
 create table store_search (
   store_id uuid primary key references ops.stores on delete cascade,
+  accepted_products text[] not null,
   terms tsvector not null
 );
 
@@ -24,23 +25,23 @@ declare
   prefixes text[] := array(
     select left(word, prefix_length) from unnest(words) as word, generate_series(1, length(word)) as prefix_length
   );
-  filter_terms text[] := array[
-    'accepts_any',
-    case when new.accepts_product_loan then 'accepts_product' end,
-    case when new.accepts_credit_line then 'accepts_credit' end,
-    case when 'motorcycle' = any(new.categories) then 'accepts_moto' end
+  products text[] := array[
+    case when new.accepts_product_loan then 'product' end,
+    case when new.accepts_credit_line then 'credit' end,
+    case when 'motorcycle' = any(new.categories) then 'moto' end
   ];
 begin
-  insert into store_search values (new.id, array_to_tsvector(prefixes || array_remove(filter_terms, null)))
-  on conflict (store_id) do update set terms = excluded.terms;
+  insert into store_search values (new.id, array_remove(products, null), array_to_tsvector(prefixes))
+  on conflict (store_id) do update set accepted_products = excluded.accepted_products, terms = excluded.terms;
   return null;
 end $$;
 
 create trigger index_store after insert or update on ops.stores
 for each row execute function index_store();
 
--- Immutable, so that the planner sees the terms. Words are alphanumeric, so none can hold a tsquery operator.
-create function build_store_query(phrase text, accepts text) returns tsquery language plpgsql immutable as $$
+-- Null for a phrase with no words. Words are alphanumeric, so none can hold a tsquery operator.
+-- Immutable, so that the planner sees the terms.
+create function build_store_query(phrase text) returns tsquery language plpgsql immutable as $$
 begin
-  return array_to_string(split_search_words(phrase) || ('accepts_' || accepts), ' & ')::tsquery;
+  return nullif(array_to_string(split_search_words(phrase), ' & '), '')::tsquery;
 end $$;

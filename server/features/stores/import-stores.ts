@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { type Selectable, sql } from "kysely";
 import type { Database } from "../../db/database.ts";
 import type { OpsStores } from "../../db/schema.generated.ts";
@@ -10,10 +11,14 @@ const UPDATED_COLUMNS = ["name", "city", "region", "categories", "acceptsProduct
 
 /** Inserts or updates by code, in one transaction. Returns the number of stores that were new or different. */
 export async function importStores(db: Database, stores: StoreRecord[]): Promise<number> {
+  // Inserted in id order, so that the search's scan by id reads consecutive pages.
+  const rows = stores
+    .map((store) => ({ ...store, id: randomUUID() }))
+    .sort((left, right) => (left.id < right.id ? -1 : 1));
   let changedCount = 0;
   await db.transaction().execute(async (transaction) => {
-    for (let start = 0; start < stores.length; start += ROWS_PER_STATEMENT) {
-      changedCount += await upsertStores(transaction, stores.slice(start, start + ROWS_PER_STATEMENT));
+    for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+      changedCount += await upsertStores(transaction, rows.slice(start, start + ROWS_PER_STATEMENT));
     }
     // The search's query plan depends on how common each term is.
     await sql`analyze ops.stores, store_search`.execute(transaction);

@@ -1,6 +1,6 @@
 import type { Page } from "@lending/core/api/schemas.ts";
 import type { PartnerStore, StoreQuery } from "@lending/core/api/stores.ts";
-import { sql } from "kysely";
+import { sql, type SqlBool } from "kysely";
 import type { Database } from "../../db/database.ts";
 import { PAGE_SIZE } from "../../db/pagination.ts";
 
@@ -11,12 +11,14 @@ const nameCollator = new Intl.Collator("en", { numeric: true });
  * a large chain would first pass every store before it in the alphabet. Each page is then sorted by name.
  */
 export async function searchStores(db: Database, query: StoreQuery): Promise<Page<PartnerStore>> {
+  const textQuery = sql`build_store_query(${query.q ?? ""})`;
   let matches = db
     .selectFrom("storeSearch")
     .select("storeId")
-    .where("terms", "@@", sql<string>`build_store_query(${query.q ?? ""}, ${query.accepts ?? "any"})`)
+    .where(sql<SqlBool>`(${textQuery} is null or terms @@ ${textQuery})`)
     .orderBy("storeId")
     .limit(PAGE_SIZE + 1);
+  if (query.accepts) matches = matches.where("acceptedProducts", "@>", sql.val([query.accepts]));
   if (query.cursor) matches = matches.where("storeId", ">", query.cursor);
 
   const rows = await db
