@@ -26,7 +26,7 @@ export async function auditBooks({ db, products }: Pick<Context, "db" | "product
       .transaction()
       .setIsolationLevel("repeatable read")
       .setAccessMode("read only")
-      .execute((snapshot) => auditCustomers(snapshot, products, userIds));
+      .execute((snapshot) => auditPage(snapshot, products, userIds));
     discrepancies.push(...pageDiscrepancies);
     userIds = await listUserIds(db, userIds.at(-1));
   }
@@ -37,6 +37,24 @@ async function listUserIds(db: Database, afterId?: string): Promise<string[]> {
   const firstPage = db.selectFrom("users").select("id").orderBy("id").limit(CUSTOMERS_PER_PAGE);
   const users = await (afterId ? firstPage.where("id", ">", afterId) : firstPage).execute();
   return users.map((user) => user.id);
+}
+
+/**
+ * An operator's change is a fact at once, and reaches the position only through the inbox. Its customer is skipped
+ * until then, unless due work has failed to apply it.
+ */
+async function auditPage(db: Database, products: Products, userIds: string[]): Promise<Discrepancy[]> {
+  const messages = await db.selectFrom("inbox").selectAll().where(isAnyOf("userId", userIds)).execute();
+  const failures = messages
+    .filter((message) => message.failureCount > 0)
+    .map(({ userId, topic, subjectId }): Discrepancy => ({
+      subject: `customer ${userId}`,
+      check: "inbox",
+      detail: `due work failed to apply ${topic} to ${subjectId}`,
+    }));
+  const skippedUserIds = new Set(messages.map((message) => message.userId));
+  const auditedUserIds = userIds.filter((userId) => !skippedUserIds.has(userId));
+  return [...failures, ...(await auditCustomers(db, products, auditedUserIds))];
 }
 
 async function auditCustomers(db: Database, products: Products, userIds: string[]): Promise<Discrepancy[]> {

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from "node:util";
 export interface Discrepancy {
   /** "account ID" or "customer ID". */
   subject: string;
-  check: "position" | "product_rows" | "journal" | "repayments" | "payouts" | "cashback";
+  check: "position" | "product_rows" | "journal" | "repayments" | "payouts" | "cashback" | "inbox";
   detail: string;
 }
 
