@@ -11,6 +11,7 @@ import { productionSchema } from "./production/settings.ts";
 
 /** Under the 30 seconds that process managers commonly allow before SIGKILL. */
 const DRAIN_TIMEOUT_MS = 25_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 async function startServer(): Promise<void> {
   const { PROVIDERS, METRICS_HOST, METRICS_PORT } = parseEnvironment(productionSchema, process.env);
@@ -35,6 +36,8 @@ async function startServer(): Promise<void> {
 async function drainServer({ http, context }: Server): Promise<void> {
   context.logger.info("Draining");
   setTimeout(() => exitWithError(`Drain timed out after ${DRAIN_TIMEOUT_MS} ms`), DRAIN_TIMEOUT_MS);
+  // Closing drops only the connections that are idle now. The others would stay open after their last response.
+  setInterval(() => http.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
   await http.close();
   process.exit(0);
 }

@@ -26,6 +26,7 @@ function createLatencyHistogram(http: FastifyInstance): Histogram {
   const histogram = new Histogram({
     name: "http_request_duration_seconds",
     help: "Time from a request's headers to the end of its response",
+    registers: [],
     labelNames: ["method", "route", "status"],
   });
   http.addHook("onResponse", async (request, reply) => {
@@ -39,6 +40,7 @@ function createSweepLagGauge(context: Context): Gauge {
   return new Gauge({
     name: "sweep_lag_seconds",
     help: "How long the oldest due row has waited for due work",
+    registers: [],
     labelNames: ["table"],
     async collect(): Promise<void> {
       for (const table of dueTables) {
@@ -53,6 +55,7 @@ function createPendingPaymentGauge(context: Context): Gauge {
   return new Gauge({
     name: "oldest_pending_payment_age_seconds",
     help: "The age of the oldest repayment that has no result from the provider",
+    registers: [],
     async collect(): Promise<void> {
       const oldestTime = sql`select min(created_at) from repayments where status = 'pending'`;
       this.set(await measureAgeSeconds(context, oldestTime));

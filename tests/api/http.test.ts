@@ -36,3 +36,9 @@ test("the browser app can read a 401", async () => {
   expect(response.status).toBe(401);
   expect(response.headers.get("access-control-allow-origin")).toBe("http://localhost:8081");
 });
+
+test("only a large response is compressed", async () => {
+  const { api } = await createTestWorld();
+  expect((await api.send("GET", "/openapi.json")).headers.get("content-encoding")).toBe("gzip");
+  expect((await api.send("GET", "/health")).headers.get("content-encoding")).toBeNull();
+});
