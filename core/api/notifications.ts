@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { DistributiveOmit } from "../distributive-omit.ts";
 import { raffleReasonSchema } from "./raffle.ts";
 import type { RouteTable } from "./route-spec.ts";
 import {
@@ -11,61 +12,61 @@ import {
   productSchema,
 } from "./schemas.ts";
 
+const baseItemSchema = z.object({ id: idSchema, createdAt: instantSchema, isRead: z.boolean() });
+
 /** Facts only: the app words them in the customer's language. */
-const notificationEventSchema = z.discriminatedUnion("type", [
-  z.object({
+const feedItemSchema = z.discriminatedUnion("type", [
+  baseItemSchema.extend({
     type: z.literal("installment_due"),
     accountId: idSchema,
     product: productSchema,
     amount: centavosSchema,
     dueDate: daySchema,
   }),
-  z.object({
+  baseItemSchema.extend({
     type: z.literal("payment_result"),
     repaymentId: idSchema,
     status: z.enum(["succeeded", "failed", "reversed"]),
     amount: centavosSchema,
   }),
-  z.object({
+  baseItemSchema.extend({
     type: z.literal("charges_lifted"),
     repaymentId: idSchema,
     penalty: centavosSchema,
     interest: centavosSchema,
   }),
-  z.object({
+  baseItemSchema.extend({
     type: z.literal("application_decision"),
     applicationId: idSchema,
     product: productSchema,
     status: z.enum(["approved", "rejected"]),
   }),
-  z.object({
+  baseItemSchema.extend({
     type: z.literal("raffle_entry"),
     raffleId: idSchema,
     reason: raffleReasonSchema,
   }),
-  z.object({ type: z.literal("raffle_prize"), raffleId: idSchema, prize: z.string() }),
-  z.object({ type: z.literal("kyc_decision"), status: z.enum(["verified", "rejected"]) }),
-  z.object({ type: z.literal("deposit_matured"), depositId: idSchema, amount: centavosSchema }),
-  z.object({
+  baseItemSchema.extend({ type: z.literal("raffle_prize"), raffleId: idSchema, prize: z.string() }),
+  baseItemSchema.extend({ type: z.literal("kyc_decision"), status: z.enum(["verified", "rejected"]) }),
+  baseItemSchema.extend({ type: z.literal("deposit_matured"), depositId: idSchema, amount: centavosSchema }),
+  baseItemSchema.extend({
     type: z.literal("payout_result"),
     payoutId: idSchema,
     status: z.enum(["paid", "declined"]),
     amount: centavosSchema,
   }),
-  z.object({
+  baseItemSchema.extend({
     type: z.literal("refund"),
     accountId: idSchema,
     product: productSchema,
     amount: centavosSchema,
   }),
-  z.object({ type: z.literal("new_sign_in") }),
+  baseItemSchema.extend({ type: z.literal("new_sign_in") }),
 ]);
-export type NotificationEvent = z.output<typeof notificationEventSchema>;
-
-const feedItemSchema = notificationEventSchema.and(
-  z.object({ id: idSchema, createdAt: instantSchema, isRead: z.boolean() }),
-);
 export type FeedItem = z.output<typeof feedItemSchema>;
+
+/** The part of a feed item that its sender supplies. */
+export type NotificationEvent = DistributiveOmit<FeedItem, keyof typeof baseItemSchema.shape>;
 
 export const notificationRoutes = {
   "GET /notifications": {

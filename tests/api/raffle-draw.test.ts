@@ -1,6 +1,7 @@
 import { hash } from "node:crypto";
 import { describe, expect, test } from "vitest";
 import { createVerifiedCustomer, signIn, submitKyc } from "../support/customers.ts";
+import { readNotifications } from "../support/notifications.ts";
 import { drawRaffle, PRIZES, startRaffle, visitDaily } from "../support/raffle.ts";
 import { createTestWorld } from "../support/test-world.ts";
 
@@ -92,10 +93,7 @@ test("a winner is told in the feed", async () => {
 
   await drawRaffle(world, raffleId);
 
-  const { items } = await luz.api.get("/notifications");
-  expect(items.filter((item) => item.type === "raffle_prize")).toMatchObject([
-    { raffleId, prize: PRIZES[0] },
-  ]);
+  expect(await readNotifications(luz, "raffle_prize")).toMatchObject([{ raffleId, prize: PRIZES[0] }]);
 });
 
 test("the audit log records the start and the draw", async () => {

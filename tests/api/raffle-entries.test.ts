@@ -102,19 +102,19 @@ test("closing a raffle waits for an entry that is not yet committed", async () =
   const world = await createTestWorld();
   const luz = await signIn(world);
   await startRaffle(world, { drawAt: "2027-01-20 18:00" });
-  let closing;
 
-  await runTransaction(world.server.context, async (tx) => {
+  const { closing } = await runTransaction(world.server.context, async (tx) => {
     await awardRaffleEntries(tx, [
       { userId: luz.id, reason: "repayment", sourceId: randomUUID(), earnedAt: tx.now },
     ]);
-    closing = world.setClock("2027-01-20 18:00");
+    const clockChange = world.setClock("2027-01-20 18:00");
     const waitingLocks = world.db
       .selectFrom("pg_stat_activity")
       .select("pid")
       .where("datname", "=", world.db.fn("current_database"))
       .where("waitEvent", "=", "relation");
     await expect.poll(() => waitingLocks.execute(), { timeout: 10_000 }).toHaveLength(1);
+    return { closing: clockChange };
   });
   await closing;
 
@@ -145,7 +145,7 @@ test("entries come in pages, newest first", async () => {
 
   const pages = await readAllPages(luz.api, "/raffle/entries");
 
-  const times = pages.flat().map((entry) => entry.createdAt);
+  const times = pages.flat().map((entry) => Date.parse(entry.createdAt));
   expect(pages.map((page) => page.length)).toEqual([30, 2]);
-  expect(times).toEqual([...new Set(times)].sort().reverse());
+  expect(times).toEqual([...new Set(times)].sort((left, right) => right - left));
 });
