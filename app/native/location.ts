@@ -5,13 +5,18 @@ const POSITION_TIMEOUT_MS = 5000;
 const MAX_POSITION_AGE_MS = 10 * 60_000;
 
 export async function getCoarseLocation(): Promise<Coordinates | undefined> {
-  const { granted } = await Location.requestForegroundPermissionsAsync();
-  if (!granted) return undefined;
-  // expo-location has no timeout option, and rejects when location services are off.
-  const timeout = new Promise<undefined>((resolve) =>
-    setTimeout(() => resolve(undefined), POSITION_TIMEOUT_MS),
-  );
-  return Promise.race([readCoordinates().catch(() => undefined), timeout]);
+  try {
+    const { granted } = await Location.requestForegroundPermissionsAsync();
+    if (!granted) return undefined;
+    // expo-location has no timeout option.
+    const timeout = new Promise<undefined>((resolve) =>
+      setTimeout(() => resolve(undefined), POSITION_TIMEOUT_MS),
+    );
+    return await Promise.race([readCoordinates(), timeout]);
+  } catch {
+    // For example, location services are off. The server then uses the IP address.
+    return undefined;
+  }
 }
 
 async function readCoordinates(): Promise<Coordinates> {

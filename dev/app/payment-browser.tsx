@@ -38,7 +38,7 @@ export function CheckoutOverlay({ checkoutUrl }: { checkoutUrl: string }): React
     <section className="checkout" role="dialog" aria-label="Payment browser">
       <header>
         <span>{new URL(checkoutUrl).host}</span>
-        <button type="button" autoFocus onClick={closeCheckout}>
+        <button type="button" onClick={closeCheckout}>
           Close browser
         </button>
       </header>

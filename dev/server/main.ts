@@ -9,8 +9,9 @@ const COMMANDS = new Map([
   ["reset", runReset],
 ]);
 
+const [commandName = "server"] = process.argv.slice(2);
 const runCommand =
-  COMMANDS.get(process.argv[2] ?? "") ?? exitWithError(`Expected one of: ${[...COMMANDS.keys()].join(", ")}`);
+  COMMANDS.get(commandName) ?? exitWithError(`Expected one of: ${[...COMMANDS.keys()].join(", ")}`);
 
 // By default a signal skips the `exit` event, on which Metro is stopped.
 for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => process.exit(0));

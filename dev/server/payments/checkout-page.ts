@@ -7,13 +7,9 @@ const STYLES = await readFile(new URL("checkout-page.css", import.meta.url), "ut
 
 const CHOICES = [
   { outcome: "succeeded", label: "Pay successfully", effect: "The payment is credited." },
-  {
-    outcome: "failed",
-    label: "Fail the payment",
-    effect: "The provider declines. The balance is unchanged.",
-  },
-  { outcome: "none", label: "Give no answer", effect: "It stays pending until you continue or cancel it." },
-  { outcome: "failed", label: "Cancel", effect: "You leave without paying, so the payment fails." },
+  { outcome: "failed", label: "Fail the payment", effect: "Declined: the balance is unchanged." },
+  { outcome: "none", label: "Give no answer", effect: "The payment stays pending." },
+  { outcome: "failed", label: "Cancel", effect: "Leave without paying." },
 ];
 
 export function renderCheckoutPage({ reference, amount }: CheckoutRequest): string {

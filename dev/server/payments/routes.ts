@@ -38,7 +38,7 @@ export function addPaymentRoutes({ http, context }: Server, db: DevDatabase): vo
 }
 
 /** The first success is final. A later failure is still returned, to imitate events that arrive out of order. */
-async function recordOutcome(
+export async function recordOutcome(
   db: DevDatabase,
   reference: string,
   { outcome, paidAt, amount }: z.output<typeof outcomeSchema>,
