@@ -11,10 +11,18 @@ interface LiveSocketOptions {
   /** Responses read before `missedUntil`, in epoch milliseconds, may have changed without an event. */
   onEventsMissed: (missedUntil: number) => void;
   onEvent: (event: LiveEvent) => void;
+  /** A working connection has dropped. */
+  onDisconnect: () => void;
 }
 
 /** Keeps a connection to /live, reconnecting with back-off, until the returned function is called. */
-export function openLiveSocket({ apiUrl, client, onEventsMissed, onEvent }: LiveSocketOptions): () => void {
+export function openLiveSocket({
+  apiUrl,
+  client,
+  onEventsMissed,
+  onEvent,
+  onDisconnect,
+}: LiveSocketOptions): () => void {
   let socket: WebSocket;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
@@ -36,6 +44,7 @@ export function openLiveSocket({ apiUrl, client, onEventsMissed, onEvent }: Live
     socket.onclose = ({ code }) => {
       reconnectTimer = setTimeout(connectSocket, getBackoffDelay(failureCount));
       failureCount += 1;
+      if (wasReady) onDisconnect();
       // The client handles a refused refresh. After any other failure the next connection tries again.
       if (code === UNAUTHORIZED_CLOSE_CODE) client.refreshTokens(accessToken).catch(() => {});
     };

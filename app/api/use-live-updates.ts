@@ -7,7 +7,7 @@ import { useIsOnline } from "./use-is-online.ts";
 
 /** Keeps the cache current while the app is online and in the foreground. */
 export function useLiveUpdates(): void {
-  const { apiUrl } = useRuntime();
+  const { apiUrl, probeServer } = useRuntime();
   const { client, queryClient } = useSession();
   const isOnline = useIsOnline();
   const isInForeground = useIsInForeground();
@@ -20,6 +20,8 @@ export function useLiveUpdates(): void {
       client,
       onEventsMissed: (missedUntil) => void invalidateMissedChanges(queryClient, missedUntil),
       onEvent: createEventHandler(queryClient),
+      // An idle screen sends no request, so nothing else would notice that the server has become unreachable.
+      onDisconnect: probeServer,
     });
-  }, [apiUrl, client, queryClient, isOnline, isInForeground]);
+  }, [apiUrl, probeServer, client, queryClient, isOnline, isInForeground]);
 }

@@ -99,6 +99,7 @@ export const common = {
   },
   loadFailed: "We couldn't load this",
   refreshFailed: "Couldn't refresh · last updated {{updatedAt, instant}}",
+  serverError: "Our server had a problem",
   networkError: "We couldn't reach our server. Check your signal, then try again.",
   unexpectedError: "That didn't work. Please try again.",
   crash: {

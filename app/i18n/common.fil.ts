@@ -96,6 +96,7 @@ export const common: Translation<typeof english> = {
   },
   loadFailed: "Hindi namin ito ma-load",
   refreshFailed: "Hindi ma-refresh · huling update {{updatedAt, instant}}",
+  serverError: "Nagkaproblema ang server namin",
   networkError: "Hindi namin maabot ang server. Tingnan ang signal mo at subukan ulit.",
   unexpectedError: "Hindi ito natuloy. Pakisubukan ulit.",
   crash: {

@@ -13,7 +13,7 @@ import { ActivityScreen } from "../features/activity/activity-screen.tsx";
 import { HomeScreen } from "../features/home/home-screen.tsx";
 import { ProductsScreen } from "../features/products/products-screen.tsx";
 import { Icon } from "../ui/icon.tsx";
-import { useTextStyle } from "../ui/text.tsx";
+import { Text } from "../ui/text.tsx";
 import { useTheme } from "../ui/theme.tsx";
 import { RADIUS } from "../ui/tokens.ts";
 import type { TabParams } from "./params.ts";
@@ -31,18 +31,17 @@ const TABS: { name: keyof TabParams; component: ComponentType; icon: LucideIcon 
 
 export function Tabs(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { fontSize, lineHeight, fontWeight } = useTextStyle("tab", "text");
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        tabBarActiveTintColor: colors.action,
-        tabBarInactiveTintColor: colors.textMuted,
-        tabBarAllowFontScaling: false,
         tabBarLabelPosition: "below-icon",
-        tabBarLabelStyle: { fontSize, lineHeight, fontWeight },
+        tabBarLabel: ({ focused, children }) => (
+          <Text variant="tab" color={focused ? "action" : "textMuted"} numberOfLines={1}>
+            {children}
+          </Text>
+        ),
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 },
       }}
     >

@@ -10,6 +10,8 @@ import type { Preferences } from "./preferences.ts";
 
 export interface ServerConnection {
   transport: Transport;
+  /** Updates the online state with one small request. */
+  probeServer: () => void;
   /** `minVersion` is set once the server has refused this version of the app. */
   requiredUpdate: StoreApi<{ minVersion?: string }>;
 }
@@ -22,9 +24,13 @@ export function connectToServer(
 ): ServerConnection {
   const requiredUpdate = createStore<{ minVersion?: string }>(() => ({}));
 
+  function probeServer(): void {
+    // The transport's callbacks handle the outcome.
+    transport("GET /health", {}).catch(() => {});
+  }
+
   const connectivity = createConnectivityMonitor({
-    // The transport reports the outcome to the monitor.
-    probeServer: () => void transport("GET /health", {}).catch(() => {}),
+    probeServer,
     onChange: (isOnline) => onlineManager.setOnline(isOnline),
   });
 
@@ -54,5 +60,5 @@ export function connectToServer(
     return () => subscription.remove();
   });
 
-  return { transport, requiredUpdate };
+  return { transport, probeServer, requiredUpdate };
 }

@@ -98,6 +98,8 @@ export function createSessionManager({
   }
 
   async function signIn({ user, ...tokens }: SignInResult): Promise<void> {
+    // A session that could not be restored has left its data behind.
+    await openCustomerStorage(plainStorage, device.secrets).wipeData();
     const storage = openCustomerStorage(plainStorage, device.secrets);
     await Promise.all([
       storage.plain.setItem("id", user.id),

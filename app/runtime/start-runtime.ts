@@ -3,7 +3,6 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { StoreApi } from "zustand";
 import { ApiError, isServerError, NetworkError } from "../api/errors.ts";
 import type { Device } from "../device.ts";
-import { describeError } from "../i18n/describe-refusal.ts";
 import { createLocalization, type Localization } from "../i18n/localization.ts";
 import { showToast } from "../ui/toast.tsx";
 import { type Clock, startClock } from "./clock.ts";
@@ -37,7 +36,7 @@ export async function startRuntime(device: Device, apiUrl: string): Promise<Runt
 
   // A screen shows a refusal beside its cause, and a NetworkError as the offline state.
   function handleRequestError(error: Error): void {
-    if (isServerError(error)) showToast("error", describeError(i18n.t, error));
+    if (isServerError(error)) showToast("error", i18n.t("common.serverError"));
     if (!(error instanceof ApiError || error instanceof NetworkError))
       device.crashReporter.reportError(error);
   }
@@ -48,7 +47,8 @@ export async function startRuntime(device: Device, apiUrl: string): Promise<Runt
     transport: connection.transport,
     onRequestError: handleRequestError,
   });
-  await sessions.restoreSession();
+  // An unreadable secure store must lead to Welcome, and not stop the app from starting.
+  await sessions.restoreSession().catch(device.crashReporter.reportError);
   return {
     ...connection,
     device,

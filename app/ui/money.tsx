@@ -7,8 +7,8 @@ import { describeAmount } from "../i18n/describe-amount.ts";
 import { Text, type TextProps } from "./text.tsx";
 import { useTheme } from "./theme.tsx";
 
-/** The least amount that is too wide for the `figure` variant at large text. */
-const MIN_WIDE_AMOUNT = fromPesos(1_000_000);
+/** The least amount that is too wide for the `figure` variant and an icon at large text. */
+const MIN_WIDE_AMOUNT = fromPesos(100_000);
 
 interface MoneyProps extends Pick<TextProps, "variant" | "color" | "align"> {
   amount: Centavos;

@@ -1,10 +1,11 @@
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./button.tsx";
 import { Stack } from "./layout.tsx";
+import { ScrollArea } from "./scroll-area.tsx";
 import { Heading } from "./text.tsx";
 import { ColorScope, useTheme } from "./theme.tsx";
 import { MOTION_DURATION_MS, RADIUS, SPACE } from "./tokens.ts";
@@ -33,7 +34,11 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactNo
       statusBarTranslucent
       navigationBarTranslucent
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.overlay, { backgroundColor: colors.scrim }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={[styles.overlay, { backgroundColor: colors.scrim }]}
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -42,7 +47,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactNo
         />
         <ColorScope scope="page">
           <SlidingPanel>
-            <ScrollView keyboardShouldPersistTaps="handled" onAccessibilityEscape={onClose}>
+            <ScrollArea>
               <View style={styles.header}>
                 <Heading style={styles.title}>{title}</Heading>
                 <IconButton icon={X} label={t("common.close")} onPress={onClose} />
@@ -50,7 +55,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactNo
               <Stack gap="lg" style={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}>
                 {children}
               </Stack>
-            </ScrollView>
+            </ScrollArea>
           </SlidingPanel>
         </ColorScope>
       </KeyboardAvoidingView>

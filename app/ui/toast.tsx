@@ -53,7 +53,9 @@ function ToastMessage({ type, text1, isVisible }: ToastConfigParams<unknown>): R
 
 const styles = StyleSheet.create({
   toast: {
-    maxWidth: "92%",
+    // The toast covers the header, whose buttons must stay usable.
+    pointerEvents: "none",
+    width: "92%",
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.control,

@@ -16,11 +16,13 @@ import { Notice } from "../../ui/notice.tsx";
 import { ScreenBody } from "../../ui/screen-body.tsx";
 import { ScreenFrame } from "../../ui/screen.tsx";
 import { Caption, Heading, Text } from "../../ui/text.tsx";
+import { useTheme } from "../../ui/theme.tsx";
 import { useRequestOtp } from "./queries.ts";
 import { SignInError } from "./sign-in-error.tsx";
 
 export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode {
   const { t } = useTranslation();
+  const { isUnpinned } = useTheme();
   const { wasEndedByServer } = useStore(useRuntime().sessions.store);
   const { control, handleSubmit } = useForm({ defaultValues: { phoneText: "" } });
   const requestOtp = useRequestOtp();
@@ -43,7 +45,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
             <Text variant="heading">{t("common.appName")}</Text>
             <LanguageSwitch />
           </Split>
-          <WelcomeIllustration />
+          {!isUnpinned && <WelcomeIllustration />}
         </Stack>
         <Stack gap="lg">
           <Heading variant="title">{t("auth.welcome.title")}</Heading>
