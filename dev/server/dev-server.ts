@@ -5,6 +5,7 @@ import { createDiskFileStore } from "@lending/server/file-store.ts";
 import type { Ports } from "@lending/server/ports.ts";
 import { loadMovableClock, type MovableClock } from "./clock/movable-clock.ts";
 import { addClockRoutes } from "./clock/routes.ts";
+import { addDeskRoutes } from "./desk/routes.ts";
 import { type DevDatabase, openDevDatabase } from "./dev-database.ts";
 import { addCheckoutRoutes } from "./payments/checkout-routes.ts";
 import { allowFramedPayments } from "./payments/framed-payments.ts";
@@ -54,5 +55,6 @@ export async function buildDevServer(config: Config, options: DevServerOptions =
   addPaymentRoutes(server, devDb);
   await addCheckoutRoutes(server.http, devDb);
   allowFramedPayments(server.http, config.appReturnUrl);
+  addDeskRoutes({ ...server, devDb });
   return { ...server, clock, devDb };
 }

@@ -23,3 +23,6 @@ create table if not exists dev.payments (
 
 -- Has a row once the demo data is complete.
 create table if not exists dev.demo (seeded_at timestamptz not null);
+
+-- The last four digits of the phone numbers that the dev desk gives its customers.
+create sequence if not exists dev.scenario_numbers maxvalue 9999;

@@ -1,10 +1,24 @@
+import { addDays, DAY_MS, getStartOfDay, toManilaDay } from "@lending/core/day.ts";
 import type { DevServer } from "../dev-server.ts";
+import { DEMO_CUSTOMERS } from "./customers.ts";
 import { seedOffers } from "./offers.ts";
+import { replayHistory } from "./replay-history.ts";
+import { registerCustomer } from "./steps/customers.ts";
+import { startDemoRaffle } from "./steps/operator.ts";
+import { seedStores } from "./stores.ts";
 
-/** The numbers that the dev server prints at start-up. */
-export const DEMO_CUSTOMERS: { phone: string; description: string }[] = [];
+const RAFFLE_START_DAYS_AGO = 30;
 
-/** Fills a newly migrated database. `server` is not listening, so due work runs only when it is called. */
-export async function seedDemo(server: DevServer): Promise<void> {
-  await seedOffers(server.context.db);
+/** Fills a newly migrated database. `server` must not be listening: its due work would overtake the history. */
+export async function seedDemo({ context, devDb, scheduler }: DevServer): Promise<void> {
+  const now = context.clock.now();
+  await seedOffers(context.db);
+  await seedStores(context.db);
+  await startDemoRaffle(context.db, getStartOfDay(addDays(toManilaDay(now), -RAFFLE_START_DAYS_AGO)));
+  for (const customer of DEMO_CUSTOMERS) {
+    const registeredAt = new Date(now.getTime() - customer.registeredDaysAgo * DAY_MS);
+    const userId = await registerCustomer(context, customer, registeredAt);
+    if (customer.history) await replayHistory({ ...context, devDb, userId }, customer.history);
+  }
+  await scheduler.runDueWork();
 }

@@ -1,6 +1,6 @@
 import { type Config, type Environment, parseEnvironment } from "@lending/server/config.ts";
 import { z } from "zod";
-import { DEMO_CUSTOMERS } from "../demo/seed-demo.ts";
+import { DEMO_CUSTOMERS } from "../demo/customers.ts";
 import { parseDevConfig } from "../dev-config.ts";
 import { assertSafeForDemo, resetDemoDatabase } from "./demo-database.ts";
 import { ensureDatabase } from "./ensure-database.ts";
