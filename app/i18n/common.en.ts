@@ -87,6 +87,16 @@ export const common = {
     validUntil: "Valid until {{expiresAt, instant}}",
     copy: "Copy code",
   },
+  pdf: {
+    saveOrShare: "Save or share as PDF",
+    preparing: "Preparing your PDF…",
+  },
+  issuer: {
+    issuedBy: "Issued by",
+    registration: "Registration no. {{registrationNumber}}",
+    authority: "Authority no. {{authorityNumber}}",
+    complaints: "Questions or complaints",
+  },
   form: {
     choose: "Choose",
     choiceRequired: "Choose one to continue.",

@@ -84,6 +84,16 @@ export const common: Translation<typeof english> = {
     validUntil: "Magagamit hanggang {{expiresAt, instant}}",
     copy: "Kopyahin ang code",
   },
+  pdf: {
+    saveOrShare: "I-save o i-share bilang PDF",
+    preparing: "Inihahanda ang PDF mo…",
+  },
+  issuer: {
+    issuedBy: "Inisyu ng",
+    registration: "Registration no. {{registrationNumber}}",
+    authority: "Authority no. {{authorityNumber}}",
+    complaints: "Para sa tanong o reklamo",
+  },
   form: {
     choose: "Pumili",
     choiceRequired: "Pumili ng isa para magpatuloy.",
