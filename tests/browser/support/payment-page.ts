@@ -1,0 +1,13 @@
+import type { Page } from "@playwright/test";
+
+type PaymentPageButton = "Pay successfully" | "Fail the payment" | "Cancel" | "Give no answer";
+
+/** A button of the simulated provider's page, which opens over the app. */
+export function getPaymentPageButton(page: Page, name: PaymentPageButton) {
+  return page.frameLocator('iframe[title="Payment page"]').getByRole("button", { name });
+}
+
+/** Leaves the payment page without choosing an outcome. */
+export function closePaymentPage(page: Page) {
+  return page.getByRole("button", { name: "Close browser" }).click();
+}
