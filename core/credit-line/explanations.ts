@@ -22,6 +22,15 @@ export interface MinimumDueExplanation extends MinimumDueInputs {
   minimumDue: Centavos;
 }
 
+/** minimumDue − settledSince + addedSince = remaining. */
+export interface RemainingMinimumExplanation extends MinimumDueExplanation {
+  /** Paid or refunded after the statement was issued. */
+  settledSince: Centavos;
+  /** An earlier minimum that the reversal of a payment made due again. */
+  addedSince: Centavos;
+  remaining: Centavos;
+}
+
 /** Each part is principal × monthlyRate ÷ 30 × dayCount, to within a centavo. The parts sum to `interest`. */
 export interface InterestExplanation {
   monthlyRate: Rate;
@@ -84,6 +93,19 @@ export function explainMinimumDue(statement: MinimumDueInputs): MinimumDueExplan
     isFloor: purchaseMinimum === MINIMUM_DUE_FLOOR,
     overTotalDue: subtractAmounts(sumAmounts([carriedMinimum, closingInterest, purchaseMinimum]), minimumDue),
     minimumDue,
+  };
+}
+
+export function explainRemainingMinimum(
+  statement: MinimumDueInputs,
+  remaining: Centavos,
+): RemainingMinimumExplanation {
+  const explanation = explainMinimumDue(statement);
+  return {
+    ...explanation,
+    settledSince: getMaxAmount(ZERO, subtractAmounts(explanation.minimumDue, remaining)),
+    addedSince: getMaxAmount(ZERO, subtractAmounts(remaining, explanation.minimumDue)),
+    remaining,
   };
 }
 

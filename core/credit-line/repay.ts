@@ -46,11 +46,15 @@ export interface LinePaymentPreview extends Pick<
   followingStatement: InterestForecast;
 }
 
+/** The least payment that leaves no statement overdue, and so unfreezes the line. */
+export function getOverdueAmount({ dues, lineBalance }: LineSummary): Centavos {
+  return accumulateDues(dues).findLast((due) => due.dueDate < lineBalance.day)?.amount ?? ZERO;
+}
+
 /** Smallest first, omitting zero amounts. Of options with the same amount, the one that settles more is kept. */
 export function listLineRepayOptions(line: LineSummary): LineRepayOption[] {
-  const overdueTotal = accumulateDues(line.dues).findLast((due) => due.dueDate < line.lineBalance.day);
   const options: LineRepayOption[] = [
-    { kind: "overdue", amount: overdueTotal?.amount ?? ZERO },
+    { kind: "overdue", amount: getOverdueAmount(line) },
     { kind: "minimum", amount: line.minimumDue },
     { kind: "statement", amount: line.statementBalance },
     { kind: "payoff", amount: line.payoff },

@@ -1,0 +1,13 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useSecondsUntil } from "../../api/use-server-time.ts";
+import { Row } from "../../ui/row.tsx";
+
+/** A component of its own, so that the QR code does not render again every second. */
+export function CodeCountdown({ expiresAt }: { expiresAt: string }): ReactNode {
+  const { t } = useTranslation();
+  const remainingSeconds = useSecondsUntil(expiresAt);
+  const minutes = Math.floor(remainingSeconds / 60);
+  const seconds = String(remainingSeconds % 60).padStart(2, "0");
+  return <Row label={t("creditLine.code.timeLeft")} value={`${minutes}:${seconds}`} />;
+}

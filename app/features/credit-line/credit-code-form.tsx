@@ -1,0 +1,116 @@
+import type { CreditLine } from "@lending/core/api/credit-line.ts";
+import { computeCashback } from "@lending/core/credit-line/cashback.ts";
+import { getInterestFreeUntil } from "@lending/core/credit-line/cycle.ts";
+import { checkPurchase } from "@lending/core/credit-line/purchase.ts";
+import { type Centavos, ZERO } from "@lending/core/money.ts";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { findRefusal } from "../../api/errors.ts";
+import { useToday } from "../../api/use-server-time.ts";
+import { useFormat } from "../../i18n/use-format.ts";
+import { Button } from "../../ui/button.tsx";
+import { Card } from "../../ui/card.tsx";
+import { ErrorNotice } from "../../ui/error-notice.tsx";
+import { ExplainedRow } from "../../ui/explained.tsx";
+import { MoneyField, readAmount } from "../../ui/form/money-field.tsx";
+import { Stack } from "../../ui/layout.tsx";
+import { Money } from "../../ui/money.tsx";
+import { Notice } from "../../ui/notice.tsx";
+import { Row } from "../../ui/row.tsx";
+import { ScreenBody } from "../../ui/screen-body.tsx";
+import { Caption } from "../../ui/text.tsx";
+import { describeInterestFreeDate } from "./explanations.ts";
+import { useCreateCreditCode } from "./queries.ts";
+import { useCodeUnlock } from "./use-code-unlock.ts";
+import { useLatestCode } from "./use-latest-code.ts";
+
+interface CreditCodeFormProps {
+  line: CreditLine;
+  onIssued: (codeId: string) => void;
+}
+
+export function CreditCodeForm({ line, onIssued }: CreditCodeFormProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { control, handleSubmit, formState } = useForm({ defaultValues: { amountText: "" } });
+  const amount = readAmount(useWatch({ control, name: "amountText" })) ?? ZERO;
+  const createCode = useCreateCreditCode();
+  const requestUnlock = useCodeUnlock();
+  const [, setLatestCode] = useLatestCode();
+
+  const submitAmount = handleSubmit(async () => {
+    if (!(await requestUnlock())) return;
+    createCode.mutate(
+      { body: { amount } },
+      {
+        onSuccess: ({ id, expiresAt }) => {
+          setLatestCode({ id, expiresAt });
+          onIssued(id);
+        },
+      },
+    );
+  });
+
+  function openLocationCheck(): void {
+    createCode.reset();
+    navigation.navigate("LocationCheck");
+  }
+
+  return (
+    <ScreenBody
+      footer={
+        <Button
+          label={t("creditLine.use.getCode")}
+          requiresConnection
+          isBusy={formState.isSubmitting || createCode.isPending}
+          onPress={submitAmount}
+        />
+      }
+    >
+      <Stack gap="lg">
+        <MoneyField
+          control={control}
+          name="amountText"
+          label={t("creditLine.use.amount")}
+          hint={t("creditLine.available", { available: line.available, limit: line.limit })}
+          validate={(typedAmount) =>
+            typedAmount === 0 ? t("creditLine.use.zeroAmount") : checkPurchase(line, typedAmount)
+          }
+          autoFocus
+        />
+        {findRefusal(createCode.error, "location_blocked") ? (
+          <Notice
+            tone="danger"
+            message={t("refusals.location_blocked")}
+            action={{ label: t("creditLine.use.checkLocation"), onPress: openLocationCheck }}
+          />
+        ) : (
+          <ErrorNotice error={createCode.error} onRetry={submitAmount} />
+        )}
+        <PurchasePreview line={line} amount={amount} />
+        <Caption>{t("creditLine.use.howItWorks")}</Caption>
+      </Stack>
+    </ScreenBody>
+  );
+}
+
+function PurchasePreview({ line, amount }: { line: CreditLine; amount: Centavos }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const isAllowed = checkPurchase(line, amount) === undefined;
+  const cashback = isAllowed ? computeCashback(amount, line.cashbackRate, line.cashbackThisMonth) : ZERO;
+  return (
+    <Card>
+      <ExplainedRow
+        label={t("creditLine.interestFreeUntil")}
+        hint={t("creditLine.use.rateAfterwards", { rate: line.nextRate?.monthlyRate ?? line.monthlyRate })}
+        value={format.day(getInterestFreeUntil(today, line.statementDay))}
+        explanation={describeInterestFreeDate(t, today, line.statementDay)}
+      />
+      {cashback > 0 && <Row label={t("creditLine.cashback")} value={<Money isGain amount={cashback} />} />}
+    </Card>
+  );
+}

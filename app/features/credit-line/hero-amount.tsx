@@ -1,0 +1,24 @@
+import type { Centavos } from "@lending/core/money.ts";
+import type { ReactNode } from "react";
+import { Split, Stack } from "../../ui/layout.tsx";
+import { Money } from "../../ui/money.tsx";
+import { Caption } from "../../ui/text.tsx";
+
+interface HeroAmountProps {
+  label: string;
+  amount: Centavos;
+  chip: ReactNode;
+}
+
+/** A screen's main amount, under its label and status. */
+export function HeroAmount({ label, amount, chip }: HeroAmountProps): ReactNode {
+  return (
+    <Stack gap="xs">
+      <Split>
+        <Caption>{label}</Caption>
+        {chip}
+      </Split>
+      <Money variant="figure" amount={amount} />
+    </Stack>
+  );
+}

@@ -1,0 +1,64 @@
+import type {
+  CreditCode,
+  CreditLine,
+  CreditTxn,
+  Statement,
+  StatementDetail,
+} from "@lending/core/api/credit-line.ts";
+import { SECOND_MS } from "@lending/core/day.ts";
+import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
+import { setCachedResponse } from "../../api/query-client.ts";
+import { type ApiMutation, useApiMutation } from "../../api/use-api-mutation.ts";
+import { useApiPages, useApiQuery } from "../../api/use-api-query.ts";
+
+const CODE_POLL_INTERVAL_MS = 10 * SECOND_MS;
+
+export function useCreditLine(creditLineId: string | undefined): UseQueryResult<CreditLine> {
+  return useApiQuery("GET /credit-line", { query: { creditLineId } });
+}
+
+export function useCloseCreditLine(): ApiMutation<"DELETE /credit-line"> {
+  return useApiMutation("DELETE /credit-line", {
+    invalidates: ["credit-line", "home"],
+    updateCache: (queryClient, line) =>
+      setCachedResponse(queryClient, "GET /credit-line", { query: { creditLineId: line.id } }, line),
+  });
+}
+
+export function useTransactions(creditLineId: string | undefined): UseInfiniteQueryResult<CreditTxn[]> {
+  return useApiPages("GET /credit-line/transactions", { query: { creditLineId } });
+}
+
+export function useTransaction(id: string): UseQueryResult<CreditTxn> {
+  return useApiQuery("GET /credit-line/transactions/:id", { params: { id } });
+}
+
+export function useStatements(creditLineId: string | undefined): UseInfiniteQueryResult<Statement[]> {
+  return useApiPages("GET /credit-line/statements", { query: { creditLineId } });
+}
+
+export function useStatement(id: string): UseQueryResult<StatementDetail> {
+  return useApiQuery("GET /credit-line/statements/:id", { params: { id } });
+}
+
+/** Polls while the code is unused, because a network may block the socket that reports the sale. */
+export function useCreditCode(id: string): UseQueryResult<CreditCode> {
+  return useApiQuery(
+    "GET /credit-line/codes/:id",
+    { params: { id } },
+    { refetchInterval: ({ state }) => state.data?.status === "issued" && CODE_POLL_INTERVAL_MS },
+  );
+}
+
+export function useCreateCreditCode(): ApiMutation<"POST /credit-line/codes"> {
+  return useApiMutation("POST /credit-line/codes", {
+    invalidates: ["credit-line"],
+    updateCache: (queryClient, creditCode) =>
+      setCachedResponse(
+        queryClient,
+        "GET /credit-line/codes/:id",
+        { params: { id: creditCode.id } },
+        creditCode,
+      ),
+  });
+}
