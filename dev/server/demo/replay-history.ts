@@ -1,4 +1,4 @@
-import { addDays, getStartOfDay, HOUR_MS, toManilaDay } from "@lending/core/day.ts";
+import { addDays, getStartOfDay, HOUR_MS, MINUTE_MS, toManilaDay } from "@lending/core/day.ts";
 import { readCreditLine } from "@lending/server/features/credit-line/read-credit-line.ts";
 import { runDueWork } from "@lending/server/features/due-work/run-due-work.ts";
 import { ledgerFeature } from "@lending/server/features/ledger/feature.ts";
@@ -18,7 +18,6 @@ export interface History {
 }
 
 const PAYMENT_TIME_MS = 9.25 * HOUR_MS;
-const EVENT_TIME_MS = 17.7 * HOUR_MS;
 
 /** Runs each day from the first event to yesterday, so that statements and notifications bear their true dates. */
 export async function replayHistory(
@@ -33,9 +32,14 @@ export async function replayHistory(
     if (daysAgo >= paysUntilDaysAgo) {
       await payTodaysDues(backdateContext(context, new Date(midnightMs + PAYMENT_TIME_MS)));
     }
-    const eventContext = backdateContext(context, new Date(midnightMs + EVENT_TIME_MS));
+    const eventContext = backdateContext(context, new Date(midnightMs + getEventTimeMs(daysAgo)));
     for (const { runStep } of eventsByDaysAgo.get(daysAgo) ?? []) await runStep(eventContext);
   }
+}
+
+/** A time from 11:00 to 19:00 that differs from day to day. */
+function getEventTimeMs(daysAgo: number): number {
+  return 11 * HOUR_MS + ((daysAgo * 97 * MINUTE_MS) % (8 * HOUR_MS));
 }
 
 function refreshDueAccounts(context: StepContext): Promise<void> {

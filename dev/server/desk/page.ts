@@ -15,11 +15,12 @@ export async function renderDeskPage({ context, devDb }: DeskServer): Promise<st
   const { db, clock } = context;
   const now = clock.now();
   const columns = [
-    [await loadSmsPanel(devDb), await loadCustomersPanel(db), await loadProviderPanel(db, now)],
-    [await loadOperatorPanel(db), await loadServicingPanel(db)],
+    [await loadSmsPanel(devDb), await loadCustomersPanel(db)],
+    [await loadOperatorPanel(db), await loadProviderPanel(db, now)],
     [await loadTillPanel(db, now), await loadCalendarPanel(db, now)],
   ];
-  const links = [...columns.flat(), SCENARIOS_PANEL].map(
+  const widePanels = [await loadServicingPanel(db), SCENARIOS_PANEL];
+  const links = [...columns.flat(), ...widePanels].map(
     ({ id, title }) => html`<a href="#${id}">${title}</a>`,
   );
   return html`<!doctype html>
@@ -28,6 +29,7 @@ export async function renderDeskPage({ context, devDb }: DeskServer): Promise<st
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>Dev desk · Lending Savings</title>
         <link rel="icon" href="data:," />
+        <link rel="stylesheet" href="/dev/assets/theme.css" />
         <link rel="stylesheet" href="/dev/assets/layout.css" />
         <link rel="stylesheet" href="/dev/assets/rows.css" />
         <script type="module" src="/dev/assets/desk.js"></script>
@@ -42,7 +44,7 @@ export async function renderDeskPage({ context, devDb }: DeskServer): Promise<st
         </header>
         <main>
           !${columns.map((panels) => html`<div class="column">!${panels.map(renderPanel)}</div>`)}
-          !${renderPanel(SCENARIOS_PANEL)}
+          !${widePanels.map(renderPanel)}
         </main>
         <footer>
           <output id="connection" data-outcome="refused"></output>

@@ -9,6 +9,7 @@ import { renderDeskPage } from "./page.ts";
 import { addRequestGuards } from "./request-guards.ts";
 
 const ASSETS = [
+  { name: "theme.css", contentType: "text/css", specifier: "./browser/theme.css" },
   { name: "layout.css", contentType: "text/css", specifier: "./browser/layout.css" },
   { name: "rows.css", contentType: "text/css", specifier: "./browser/rows.css" },
   { name: "desk.js", contentType: "text/javascript", specifier: "./browser/desk.js" },

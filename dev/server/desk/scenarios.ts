@@ -45,8 +45,8 @@ export const SCENARIOS: Scenario[] = [
   },
   {
     checkNumber: 3,
-    title: "A low motorcycle down payment",
-    expectedResult: "The form is blocked with “minimum 10%”.",
+    title: "A low down payment",
+    expectedResult: "₱9,000 down on a ₱100,000 motorcycle is blocked with “minimum 10%”.",
     instructions: "Open the motorcycle loan, enter a price of 100,000 and 9,000 down, and continue.",
   },
   {
@@ -60,7 +60,7 @@ export const SCENARIOS: Scenario[] = [
     title: "A purchase code expires",
     expectedResult: "24 hours after approval, the status is expired and the code is hidden.",
     instructions:
-      "Open the application, whose code has 10 minutes left. Wait, or press +15 minutes on the calendar.",
+      "Open the application, whose code has 10 minutes left. Wait, or press +15 min on the calendar.",
     prepareCustomer: (context) => {
       const approvedAt = new Date(context.clock.now().getTime() - DAY_MS + CODE_TIME_LEFT_MS);
       return approveLoan(backdateContext(context, approvedAt), "appliances", SIX_MONTH_LOAN);
@@ -90,7 +90,7 @@ export const SCENARIOS: Scenario[] = [
   },
   {
     checkNumber: 8,
-    title: "The deposit's minimum and interest",
+    title: "The time deposit",
     expectedResult: "₱4,999 is blocked. ₱10,000 at 5% for 12 months nets about ₱400.",
     instructions: "Open the time deposit and try 4,999, then 10,000 for 12 months.",
   },

@@ -7,7 +7,7 @@ import { addAction, postToRoute } from "../action.ts";
 import type { DeskServer } from "../desk-server.ts";
 
 export const CLOCK_JUMPS = [
-  { action: "advance_15_minutes", label: "+15 minutes", durationMs: 15 * MINUTE_MS },
+  { action: "advance_15_minutes", label: "+15 min", durationMs: 15 * MINUTE_MS },
   { action: "advance_1_day", label: "+1 day", durationMs: DAY_MS },
   { action: "advance_7_days", label: "+7 days", durationMs: 7 * DAY_MS },
   { action: "advance_30_days", label: "+30 days", durationMs: 30 * DAY_MS },

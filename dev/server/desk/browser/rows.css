@@ -90,7 +90,7 @@ summary {
 }
 
 label {
-  flex: 1 1 96px;
+  flex: 1 1 112px;
   color: var(--text-muted);
   font-size: 13px;
 

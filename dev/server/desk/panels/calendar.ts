@@ -38,7 +38,7 @@ export async function loadCalendarPanel(db: Database, now: Date): Promise<Panel>
     title: "Calendar",
     description:
       "Every customer shares one clock, and it only moves forward. Codes expire, unpaid installments turn late, " +
-      "statements close and deposits mature. 90 days sign everyone out. Only npm run dev:reset goes back.",
+      "statements close and deposits mature. A jump of 90 days signs everyone out. Only npm run dev:reset goes back.",
     lists: [{ rows: CONTROL_ROWS }, { title: "Jump to", emptyText: "Nothing is coming up.", rows }],
   };
 }

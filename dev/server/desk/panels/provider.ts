@@ -25,7 +25,6 @@ export async function loadProviderPanel(db: Database, now: Date): Promise<Panel>
   const rows = payments.map(({ providerRef, fullName, amount, product, createdAt }): Row => ({
     id: `payment-${providerRef}`,
     title: fullName,
-    status: "pending",
     details: [
       `${PRODUCT_NAMES[product]} · ${formatMoney(amount)} · ${providerRef}`,
       `Started ${formatInstant(createdAt, "en")}`,

@@ -11,7 +11,7 @@ const CODE_ENTRY_ROW: Row = {
   title: "Enter a code",
   fields: [
     { name: "code", label: "Code", placeholder: "ABCD 2345" },
-    { name: "price", label: "Price (₱)", placeholder: "The code's" },
+    { name: "price", label: "Price (₱)", placeholder: "The code's amount" },
   ],
   buttons: [
     { label: "Look up", action: "look_up_code", keepsFields: true },
