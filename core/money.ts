@@ -37,6 +37,10 @@ export function subtractAmounts(left: Centavos, right: Centavos): Centavos {
   return toCentavos(left - right);
 }
 
+export function negateAmount(amount: Centavos): Centavos {
+  return subtractAmounts(ZERO, amount);
+}
+
 export function getMinAmount(left: Centavos, right: Centavos): Centavos {
   return left < right ? left : right;
 }

@@ -3,11 +3,9 @@ import { computeCashback } from "@lending/core/credit-line/cashback.ts";
 import { getInterestFreeUntil } from "@lending/core/credit-line/cycle.ts";
 import { checkPurchase } from "@lending/core/credit-line/purchase.ts";
 import { type Centavos, ZERO } from "@lending/core/money.ts";
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { findRefusal } from "../../api/errors.ts";
 import { useToday } from "../../api/use-server-time.ts";
 import { useFormat } from "../../i18n/use-format.ts";
 import { Button } from "../../ui/button.tsx";
@@ -17,7 +15,6 @@ import { ExplainedRow } from "../../ui/explained.tsx";
 import { MoneyField, readAmount } from "../../ui/form/money-field.tsx";
 import { Stack } from "../../ui/layout.tsx";
 import { Money } from "../../ui/money.tsx";
-import { Notice } from "../../ui/notice.tsx";
 import { Row } from "../../ui/row.tsx";
 import { ScreenBody } from "../../ui/screen-body.tsx";
 import { Caption } from "../../ui/text.tsx";
@@ -33,7 +30,6 @@ interface CreditCodeFormProps {
 
 export function CreditCodeForm({ line, onIssued }: CreditCodeFormProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { control, handleSubmit, formState } = useForm({ defaultValues: { amountText: "" } });
   const amount = readAmount(useWatch({ control, name: "amountText" })) ?? ZERO;
   const createCode = useCreateCreditCode();
@@ -52,11 +48,6 @@ export function CreditCodeForm({ line, onIssued }: CreditCodeFormProps): ReactNo
       },
     );
   });
-
-  function openLocationCheck(): void {
-    createCode.reset();
-    navigation.navigate("LocationCheck");
-  }
 
   return (
     <ScreenBody
@@ -80,15 +71,7 @@ export function CreditCodeForm({ line, onIssued }: CreditCodeFormProps): ReactNo
           }
           autoFocus
         />
-        {findRefusal(createCode.error, "location_blocked") ? (
-          <Notice
-            tone="danger"
-            message={t("refusals.location_blocked")}
-            action={{ label: t("creditLine.use.checkLocation"), onPress: openLocationCheck }}
-          />
-        ) : (
-          <ErrorNotice error={createCode.error} onRetry={submitAmount} />
-        )}
+        <ErrorNotice error={createCode.error} onRetry={submitAmount} />
         <PurchasePreview line={line} amount={amount} />
         <Caption>{t("creditLine.use.howItWorks")}</Caption>
       </Stack>

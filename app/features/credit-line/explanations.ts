@@ -12,11 +12,11 @@ import {
 import { INTEREST_DAYS_PER_MONTH } from "@lending/core/credit-line/interest.ts";
 import { MINIMUM_DUE_FLOOR, MINIMUM_DUE_RATE } from "@lending/core/credit-line/statement.ts";
 import type { Day } from "@lending/core/day.ts";
-import type { Centavos } from "@lending/core/money.ts";
+import { type Centavos, negateAmount } from "@lending/core/money.ts";
 import type { TFunction } from "i18next";
 import type { Explanation } from "../../ui/explained.tsx";
 import type { RowProps } from "../../ui/row.tsx";
-import { omitZeroRows, toDeduction } from "./sum-rows.ts";
+import { omitZeroRows } from "./omit-zero-rows.ts";
 
 /** `remaining` is the figure on screen: the statement's minimum as issued, or what is left to pay of it. */
 export function describeMinimumDue(t: TFunction, statement: Statement, remaining: Centavos): Explanation {
@@ -35,8 +35,8 @@ export function describeMinimumDue(t: TFunction, statement: Statement, remaining
       },
       { label: t("creditLine.interestCharged"), value: parts.closingInterest },
       { label: t("creditLine.explain.minimum.carried"), value: parts.carriedMinimum },
-      { label: t("creditLine.explain.minimum.overTotal"), value: toDeduction(parts.overTotalDue) },
-      { label: t("creditLine.explain.minimum.settled"), value: toDeduction(parts.settledSince) },
+      { label: t("creditLine.explain.minimum.overTotal"), value: negateAmount(parts.overTotalDue) },
+      { label: t("creditLine.explain.minimum.settled"), value: negateAmount(parts.settledSince) },
       { label: t("creditLine.explain.minimum.dueAgain"), value: parts.addedSince },
     ]),
     result: { label: t("creditLine.minimumDue"), value: parts.remaining },
@@ -53,7 +53,7 @@ export function describeStatementInterest(t: TFunction, statement: StatementDeta
       ...describeAccruals(t, parts),
       ...omitZeroRows([
         { label: t("creditLine.explain.interest.lifted"), value: parts.liftedSince },
-        { label: t("creditLine.explain.interest.added"), value: toDeduction(parts.addedSince) },
+        { label: t("creditLine.explain.interest.added"), value: negateAmount(parts.addedSince) },
       ]),
     ],
     result: { label: t("creditLine.interestCharged"), value: parts.issuedInterest },
@@ -118,8 +118,8 @@ export function describeCashback(t: TFunction, transaction: CreditTxn): Explanat
         value: parts.uncapped,
       },
       ...omitZeroRows([
-        { label: t("creditLine.explain.cashback.overCap"), value: toDeduction(parts.overCap) },
-        { label: t("creditLine.cashbackReversed"), value: toDeduction(parts.reversed) },
+        { label: t("creditLine.explain.cashback.overCap"), value: negateAmount(parts.overCap) },
+        { label: t("creditLine.cashbackReversed"), value: negateAmount(parts.reversed) },
       ]),
     ],
     result: { label: t("creditLine.cashback"), value: parts.cashback },

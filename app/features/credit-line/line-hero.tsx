@@ -7,11 +7,11 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../ui/button.tsx";
 import { Card, HeroCard } from "../../ui/card.tsx";
 import { DueDate } from "../../ui/due-date.tsx";
+import { HeroAmount } from "../../ui/hero-amount.tsx";
 import { Progress } from "../../ui/progress.tsx";
 import { Row } from "../../ui/row.tsx";
 import { StatusChip } from "../../ui/status-chip.tsx";
 import { Caption, Heading, Text } from "../../ui/text.tsx";
-import { HeroAmount } from "./hero-amount.tsx";
 import { PayButton } from "./pay-button.tsx";
 
 interface LineHeroProps {

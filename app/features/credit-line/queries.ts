@@ -52,7 +52,7 @@ export function useCreditCode(id: string): UseQueryResult<CreditCode> {
 
 export function useCreateCreditCode(): ApiMutation<"POST /credit-line/codes"> {
   return useApiMutation("POST /credit-line/codes", {
-    invalidates: ["credit-line"],
+    invalidates: ["credit-line", "me"],
     updateCache: (queryClient, creditCode) =>
       setCachedResponse(
         queryClient,

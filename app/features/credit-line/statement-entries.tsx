@@ -1,4 +1,5 @@
 import type { StatementDetail } from "@lending/core/api/credit-line.ts";
+import { negateAmount } from "@lending/core/money.ts";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,7 +8,6 @@ import { ListCard } from "../../ui/card.tsx";
 import { Section } from "../../ui/layout.tsx";
 import { ListRow } from "../../ui/list-row.tsx";
 import { Money } from "../../ui/money.tsx";
-import { toDeduction } from "./sum-rows.ts";
 import { TransactionRow } from "./transaction-row.tsx";
 
 export function StatementEntries({ statement }: { statement: StatementDetail }): ReactNode {
@@ -27,7 +27,7 @@ export function StatementEntries({ statement }: { statement: StatementDetail }):
             key={refund.id}
             title={refund.storeName}
             subtitle={format.day(refund.day)}
-            trailing={<Money amount={toDeduction(refund.amount)} />}
+            trailing={<Money amount={negateAmount(refund.amount)} />}
             onPress={() => navigation.navigate("CreditTransaction", { id: refund.creditTxnId })}
           />
         ))}
@@ -37,7 +37,7 @@ export function StatementEntries({ statement }: { statement: StatementDetail }):
           <ListRow
             key={payment.id}
             title={format.day(payment.day)}
-            trailing={<Money amount={toDeduction(payment.amount)} />}
+            trailing={<Money amount={negateAmount(payment.amount)} />}
             onPress={() => navigation.navigate("Repayment", { id: payment.id })}
           />
         ))}

@@ -1,4 +1,5 @@
 import type { StatementDetail } from "@lending/core/api/credit-line.ts";
+import { negateAmount } from "@lending/core/money.ts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../ui/card.tsx";
@@ -6,7 +7,7 @@ import { ExplainedRow } from "../../ui/explained.tsx";
 import { Divider, Section } from "../../ui/layout.tsx";
 import { Row } from "../../ui/row.tsx";
 import { describeStatementInterest } from "./explanations.ts";
-import { omitZeroRows, toDeduction } from "./sum-rows.ts";
+import { omitZeroRows } from "./omit-zero-rows.ts";
 
 /** The sum that leads from the previous balance to the statement's total. */
 export function StatementSummary({ statement }: { statement: StatementDetail }): ReactNode {
@@ -15,10 +16,10 @@ export function StatementSummary({ statement }: { statement: StatementDetail }):
   const rows = omitZeroRows([
     { label: t("creditLine.statement.previousBalance"), value: summary.previousBalance },
     { label: t("creditLine.purchases"), value: summary.purchases },
-    { label: t("creditLine.cashback"), value: toDeduction(summary.cashback) },
-    { label: t("creditLine.statement.refunds"), value: toDeduction(summary.refunds) },
+    { label: t("creditLine.cashback"), value: negateAmount(summary.cashback) },
+    { label: t("creditLine.statement.refunds"), value: negateAmount(summary.refunds) },
     { label: t("creditLine.cashbackReversed"), value: summary.cashbackReversed },
-    { label: t("creditLine.statement.payments"), value: toDeduction(summary.payments) },
+    { label: t("creditLine.statement.payments"), value: negateAmount(summary.payments) },
     {
       label: t("creditLine.statement.adjustments"),
       hint: t("creditLine.statement.adjustmentsHint"),

@@ -46,7 +46,6 @@ export const creditLine = {
     howItWorks:
       "You'll get a code to show at a partner store. If the price is lower, you're charged only the price. A new code cancels your last one.",
     getCode: "Get code",
-    checkLocation: "Check my location again",
     openLine: "Open credit line",
   },
   code: {

@@ -50,7 +50,6 @@ export const creditLine: Translation<typeof english> = {
     howItWorks:
       "Bibigyan ka ng code na ipapakita sa partner store. Kung mas mababa ang presyo, iyon lang ang sisingilin. Kinakansela ng bagong code ang nauna.",
     getCode: "Kumuha ng code",
-    checkLocation: "Tingnan ulit ang lokasyon ko",
     openLine: "Buksan ang credit line",
   },
   code: {

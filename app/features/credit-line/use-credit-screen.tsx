@@ -7,6 +7,7 @@ import { ProblemIllustration } from "../../ui/illustrations/states.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
 import { ScreenBody } from "../../ui/screen-body.tsx";
 import { Screen } from "../../ui/screen.tsx";
+import { EligibilityGate } from "../products/eligibility-gate.tsx";
 import { CreditCodeForm } from "./credit-code-form.tsx";
 import { useCreditLine } from "./queries.ts";
 
@@ -14,24 +15,26 @@ export function UseCreditScreen({ navigation, route: { params } }: ScreenProps<"
   const { t } = useTranslation();
   return (
     <Screen title={t("creditLine.use.title")}>
-      <Loaded query={useCreditLine(params?.id)}>
-        {(line) =>
-          line.status === "active" ? (
-            <CreditCodeForm line={line} onIssued={(id) => navigation.replace("CreditCode", { id })} />
-          ) : (
-            <ScreenBody
-              footer={
-                <Button
-                  label={t("creditLine.use.openLine")}
-                  onPress={() => navigation.popTo("CreditLine", { id: line.id })}
-                />
-              }
-            >
-              <EmptyState illustration={ProblemIllustration} message={t("refusals.line_not_active")} />
-            </ScreenBody>
-          )
-        }
-      </Loaded>
+      <EligibilityGate>
+        <Loaded query={useCreditLine(params?.id)}>
+          {(line) =>
+            line.status === "active" ? (
+              <CreditCodeForm line={line} onIssued={(id) => navigation.replace("CreditCode", { id })} />
+            ) : (
+              <ScreenBody
+                footer={
+                  <Button
+                    label={t("creditLine.use.openLine")}
+                    onPress={() => navigation.popTo("CreditLine", { id: line.id })}
+                  />
+                }
+              >
+                <EmptyState illustration={ProblemIllustration} message={t("refusals.line_not_active")} />
+              </ScreenBody>
+            )
+          }
+        </Loaded>
+      </EligibilityGate>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { formatMoney } from "@lending/core/money-text.ts";
-import { type Centavos, subtractAmounts, ZERO } from "@lending/core/money.ts";
+import { type Centavos, negateAmount } from "@lending/core/money.ts";
 import { formatPercent, type Rate } from "@lending/core/rate.ts";
 
 /** A rate has up to 12 decimal places, and so its percentage has up to 10. */
@@ -7,7 +7,7 @@ const MAX_PERCENT_DECIMALS = 10;
 
 /** "−₱500.00": an amount that lowers the total beneath it. */
 export function formatDeduction(amount: Centavos): string {
-  return formatMoney(subtractAmounts(ZERO, amount));
+  return formatMoney(negateAmount(amount));
 }
 
 /** "1.125%": a rate that the customer agreed to, which a document must not round. */

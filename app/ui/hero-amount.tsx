@@ -1,13 +1,13 @@
 import type { Centavos } from "@lending/core/money.ts";
 import type { ReactNode } from "react";
-import { Split, Stack } from "../../ui/layout.tsx";
-import { Money } from "../../ui/money.tsx";
-import { Caption } from "../../ui/text.tsx";
+import { Split, Stack } from "./layout.tsx";
+import { Money } from "./money.tsx";
+import { Caption } from "./text.tsx";
 
 interface HeroAmountProps {
   label: string;
   amount: Centavos;
-  chip: ReactNode;
+  chip?: ReactNode;
 }
 
 /** A screen's main amount, under its label and status. */
