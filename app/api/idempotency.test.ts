@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect, test, vi } from "vitest";
-import { NetworkError } from "./errors.ts";
+import { ApiError, NetworkError } from "./errors.ts";
 import { addIdempotencyKeys } from "./idempotency.ts";
 
 function createPayer() {
@@ -8,6 +8,7 @@ function createPayer() {
   const sendRequest = addIdempotencyKeys(server, randomUUID);
   return {
     loseNextResponse: () => server.mockRejectedValueOnce(new NetworkError()),
+    refuseNextRequest: (code) => server.mockRejectedValueOnce(new ApiError(503, { code })),
     startPayment: (amount) => Promise.allSettled([sendRequest("POST /repayments", { body: { amount } })]),
     countKeys: () => new Set(server.mock.calls.map(([, input]) => input.idempotencyKey)).size,
   };
@@ -40,4 +41,20 @@ test("the same input after a success is a new submission", async () => {
   await startPayment(100);
   await startPayment(100);
   expect(countKeys()).toBe(2);
+});
+
+test("a retry after the payment provider was unavailable gets a new key", async () => {
+  const { refuseNextRequest, startPayment, countKeys } = createPayer();
+  refuseNextRequest("payment_provider_unavailable");
+  await startPayment(100);
+  await startPayment(100);
+  expect(countKeys()).toBe(2);
+});
+
+test("a retry after any other server error reuses the key", async () => {
+  const { refuseNextRequest, startPayment, countKeys } = createPayer();
+  refuseNextRequest("service_unavailable");
+  await startPayment(100);
+  await startPayment(100);
+  expect(countKeys()).toBe(1);
 });

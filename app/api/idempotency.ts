@@ -1,3 +1,4 @@
+import { findRefusal } from "./errors.ts";
 import type { SendRequest } from "./route-types.ts";
 
 /**
@@ -11,8 +12,14 @@ export function addIdempotencyKeys(sendRequest: SendRequest, generateKey: () => 
     const submission = JSON.stringify([route, input]);
     const idempotencyKey = keysBySubmission.get(submission) ?? generateKey();
     keysBySubmission.set(submission, idempotencyKey);
-    const response = await sendRequest(route, { ...input, idempotencyKey });
-    keysBySubmission.delete(submission);
-    return response;
+    try {
+      const response = await sendRequest(route, { ...input, idempotencyKey });
+      keysBySubmission.delete(submission);
+      return response;
+    } catch (error) {
+      // This refusal leaves a failed repayment under the key, which a retry would only read back.
+      if (findRefusal(error, "payment_provider_unavailable")) keysBySubmission.delete(submission);
+      throw error;
+    }
   };
 }
