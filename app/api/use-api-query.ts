@@ -10,15 +10,13 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { useSession } from "../runtime/contexts.ts";
-import { getQueryKey } from "./query-client.ts";
+import { definePagedQuery, defineQuery, type PageItem } from "./query-definitions.ts";
 import type { PagedRoute, QueryRoute, RequestInput, ResponseBody } from "./route-types.ts";
 
 type QueryOptions<Data> = Pick<
   UseQueryOptions<Data>,
   "enabled" | "refetchInterval" | "staleTime" | "subscribed"
 >;
-
-type PageItem<Key extends PagedRoute> = ResponseBody<Key> extends Page<infer Item> ? Item : never;
 
 /** Reads a route through the cache. To save data, a covered screen refetches only when it is focused again. */
 export function useApiQuery<Key extends QueryRoute>(
@@ -27,12 +25,7 @@ export function useApiQuery<Key extends QueryRoute>(
   options?: QueryOptions<ResponseBody<Key>>,
 ): UseQueryResult<ResponseBody<Key>> {
   const { client } = useSession();
-  return useQuery({
-    queryKey: getQueryKey(route, input),
-    queryFn: () => client.sendRequest(route, input),
-    subscribed: useIsFocused(),
-    ...options,
-  });
+  return useQuery({ ...defineQuery(client, route, input), subscribed: useIsFocused(), ...options });
 }
 
 interface PagesOptions {
@@ -47,19 +40,8 @@ export function useApiPages<Key extends PagedRoute>(
   { keepsPreviousItems = false }: PagesOptions = {},
 ): UseInfiniteQueryResult<PageItem<Key>[]> {
   const { client } = useSession();
-
-  function fetchPage(cursor: string | undefined): Promise<Page<PageItem<Key>>> {
-    // The compiler cannot follow `PagedRoute` through `Key`.
-    return client.sendRequest(route, { ...input, query: { ...input.query, cursor } }) as Promise<
-      Page<PageItem<Key>>
-    >;
-  }
-
   return useInfiniteQuery({
-    queryKey: [...getQueryKey(route, input), "pages"],
-    queryFn: ({ pageParam }) => fetchPage(pageParam || undefined),
-    initialPageParam: "",
-    getNextPageParam: (page) => page.nextCursor,
+    ...definePagedQuery(client, route, input),
     select: flattenPages,
     placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
     subscribed: useIsFocused(),

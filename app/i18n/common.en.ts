@@ -97,6 +97,10 @@ export const common = {
     authority: "Authority no. {{authorityNumber}}",
     complaints: "Questions or complaints",
   },
+  reference: {
+    label: "Reference number",
+    copy: "Copy reference number",
+  },
   form: {
     choose: "Choose",
     choiceRequired: "Choose one to continue.",

@@ -94,6 +94,10 @@ export const common: Translation<typeof english> = {
     authority: "Authority no. {{authorityNumber}}",
     complaints: "Para sa tanong o reklamo",
   },
+  reference: {
+    label: "Reference number",
+    copy: "Kopyahin ang reference number",
+  },
   form: {
     choose: "Pumili",
     choiceRequired: "Pumili ng isa para magpatuloy.",

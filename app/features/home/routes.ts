@@ -1,10 +1,10 @@
 import type { Screens } from "../../navigation/params.ts";
-import { PlaceholderScreen } from "../../navigation/placeholder-screen.tsx";
+import { ComingUpScreen } from "./coming-up-screen.tsx";
 
 export type HomeParams = {
   ComingUp: undefined;
 };
 
 export const homeScreens: Screens<HomeParams> = {
-  ComingUp: PlaceholderScreen,
+  ComingUp: ComingUpScreen,
 };

@@ -71,6 +71,11 @@ export function createAppDriver(page: Page, world: World) {
     expect(findings).toEqual([]);
   }
 
+  /** A card or a row, whose name is its `title` followed by the rest of its text. */
+  function getCard(title: string) {
+    return page.getByRole("button", { name: new RegExp(`^${RegExp.escape(title)}`) }).first();
+  }
+
   return {
     open,
     openAs,
@@ -79,6 +84,8 @@ export function createAppDriver(page: Page, world: World) {
     takeCrashReports,
     expectAccessible,
     tapButton: (name: string | RegExp) => page.getByRole("button", { name, exact: true }).click(),
+    getCard,
+    tapCard: (title: string) => getCard(title).click(),
     openTab: (name: string) => page.getByRole("tab", { name }).click(),
     fillField: (label: string, text: string) =>
       page.getByRole("textbox", { name: label, exact: true }).fill(text),
