@@ -1,3 +1,42 @@
 export const payouts = {
   title: "Payout",
+  institution: "Bank or e-wallet",
+  accountNumber: "Number",
+  accountName: "Name",
+  numberEnding: "Ends in {{digits}}",
+  source: "From",
+  requestedAt: "Requested",
+  sentAt: "Sent",
+  note: "Why",
+  requestAgain: "Request again",
+  viewActivity: "View Activity",
+  form: {
+    title: "Where should we send it?",
+    amount: "You'll get",
+    forgoneInterest: "Withdrawing early gives up {{forgoneInterest, money}} of interest.",
+    institutionHint: "For example GCash, Maya or your bank",
+    institutionMissing: "Enter the name of your bank or e-wallet.",
+    accountNumber: "Account or mobile number",
+    accountNumberInvalid: "Enter all the digits of your account, or your e-wallet's mobile number.",
+    ownAccount: "For your safety, the account must be in your own name: {{accountName}}",
+  },
+  review: {
+    title: "Check the details",
+    warning: "Check each digit. Money sent to a wrong number is hard to get back.",
+    confirm: "Request payout",
+    unlockPrompt: "Confirm it's you to request this payout",
+    unlockRefused: "Nothing was requested. Use your fingerprint, face or PIN to continue.",
+  },
+  requested: {
+    title: "Payout requested",
+    message: "There's nothing more to do. We'll tell you once it's sent.",
+  },
+  paid: {
+    title: "Money sent",
+    message: "If you can't find it, give your bank or e-wallet this reference number.",
+  },
+  declined: {
+    title: "We couldn't send this",
+    message: "Nothing was sent, and your money stays as it was.",
+  },
 } as const;

@@ -86,6 +86,7 @@ export function createAppDriver(page: Page, world: World) {
     tapButton: (name: string | RegExp) => page.getByRole("button", { name, exact: true }).click(),
     getCard,
     tapCard: (title: string) => getCard(title).click(),
+    chooseOption: (label: string) => page.getByRole("radio", { name: label }).click(),
     openTab: (name: string) => page.getByRole("tab", { name }).click(),
     fillField: (label: string, text: string) =>
       page.getByRole("textbox", { name: label, exact: true }).fill(text),

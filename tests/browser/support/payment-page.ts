@@ -1,4 +1,6 @@
 import type { Page } from "@playwright/test";
+import type { Customer } from "../../support/customers.ts";
+import { readRepayment } from "../../support/payments.ts";
 
 type PaymentPageButton = "Pay successfully" | "Fail the payment" | "Cancel" | "Give no answer";
 
@@ -10,4 +12,10 @@ export function getPaymentPageButton(page: Page, name: PaymentPageButton) {
 /** Leaves the payment page without choosing an outcome. */
 export function closePaymentPage(page: Page) {
   return page.getByRole("button", { name: "Close browser" }).click();
+}
+
+/** The repayment that the app has just started. */
+export async function readPendingRepayment(customer: Customer) {
+  const { pendingRepayments } = await customer.api.get("/home");
+  return readRepayment(customer, pendingRepayments[0]);
 }
