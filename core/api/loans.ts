@@ -15,6 +15,7 @@ import {
 import { partnerStoreSchema } from "./stores.ts";
 
 export const loanStoreSchema = partnerStoreSchema.pick({ id: true, name: true, city: true });
+export type LoanStore = z.output<typeof loanStoreSchema>;
 
 export const quoteSchema = z.object({
   monthlyPayment: centavosSchema,

@@ -1,4 +1,4 @@
-import type { Centavos } from "../money.ts";
+import { type Centavos, getMaxAmount, ZERO } from "../money.ts";
 import { checkOfferedRate, type OfferRefusal } from "../offer.ts";
 import type { Rate } from "../rate.ts";
 import { type LoanQuote, quoteLoan } from "./quote.ts";
@@ -19,11 +19,13 @@ export interface ProductPlan {
 /** A plan's figures for a price, or the reason that the price rules the plan out. */
 export type PlanQuote = { request: LoanRequest; quote: LoanQuote } | { refusal: LoanRequestRefusal };
 
+/** `chosenDownPayment` applies where it is more than the plan requires. */
 export function quotePlan(
   { termMonths, downPaymentRate, monthlyRate }: ProductPlan,
   price: Centavos,
+  chosenDownPayment: Centavos = ZERO,
 ): PlanQuote {
-  const downPayment = computePlanDownPayment(price, downPaymentRate);
+  const downPayment = getMaxAmount(computePlanDownPayment(price, downPaymentRate), chosenDownPayment);
   const request: LoanRequest = { product: "product", amount: price, downPayment, termMonths, monthlyRate };
   const refusal = checkProductRequest(request, downPaymentRate);
   return refusal ? { refusal } : { request, quote: quoteLoan(toLoanTerms(request)) };

@@ -1,4 +1,4 @@
-import { type Centavos, sumAmounts } from "../money.ts";
+import { addAmounts, type Centavos, sumAmounts } from "../money.ts";
 import { type Rate, toRatio } from "../rate.ts";
 import { computeAnnualEir, solveMonthlyEir } from "./effective-rate.ts";
 import type { LoanTerms, ScheduleRow } from "./facts.ts";
@@ -39,4 +39,9 @@ export function summarizeSchedule(schedule: readonly ScheduleRow[], monthlyEir: 
     annualEir: computeAnnualEir(monthlyEir),
     schedule,
   };
+}
+
+/** Includes the down payment, so that plans with different down payments compare fairly. */
+export function computeTotalCost(quote: Pick<LoanQuote, "totalPayable">, downPayment: Centavos): Centavos {
+  return addAmounts(downPayment, quote.totalPayable);
 }

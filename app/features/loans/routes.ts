@@ -1,10 +1,10 @@
 import type { Screens } from "../../navigation/params.ts";
-import { PlaceholderScreen } from "../../navigation/placeholder-screen.tsx";
+import { LoanScreen } from "./loan-screen.tsx";
 
 export type LoansParams = {
   Loan: { id: string };
 };
 
 export const loansScreens: Screens<LoansParams> = {
-  Loan: PlaceholderScreen,
+  Loan: LoanScreen,
 };

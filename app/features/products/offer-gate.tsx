@@ -3,13 +3,13 @@ import type { ProductType } from "@lending/core/api/schemas.ts";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useApiQuery } from "../../api/use-api-query.ts";
 import type { StackParams } from "../../navigation/params.ts";
 import { Button } from "../../ui/button.tsx";
 import { EmptyState } from "../../ui/empty-state.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
 import { PRODUCT_ILLUSTRATIONS } from "../../ui/product-visuals.ts";
 import { ScreenBody } from "../../ui/screen-body.tsx";
+import { useHome } from "../home/queries.ts";
 import { EligibilityGate } from "./eligibility-gate.tsx";
 import { type Duplicate, findDuplicate } from "./eligibility.ts";
 import { NotOffered } from "./not-offered.tsx";
@@ -35,7 +35,7 @@ export function OfferGate<Product extends ProductType>({
   children,
 }: OfferGateProps<Product>): ReactNode {
   const offersQuery = useOffers();
-  const { data: home } = useApiQuery("GET /home", {});
+  const { data: home } = useHome();
   const duplicate = home && findDuplicate(home, product);
   if (duplicate) return <AlreadyHeld product={product} duplicate={duplicate} />;
   return (

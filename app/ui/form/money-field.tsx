@@ -10,6 +10,8 @@ type MoneyFieldProps<Values extends FieldValues, Name extends FieldPath<Values>>
   FieldProps<Values, Name>,
   "validate"
 > & {
+  /** Accepts empty text. */
+  isOptional?: boolean;
   /** Runs only for text that is a well-formed amount. */
   validate?: (amount: Centavos, values: Values) => ValidationResult;
 };
@@ -22,6 +24,7 @@ export function readAmount(text: string): Centavos | undefined {
 
 /** The form holds the text as typed. Convert it with `readAmount`. */
 export function MoneyField<Values extends FieldValues, Name extends FieldPath<Values>>({
+  isOptional = false,
   validate,
   ...fieldProps
 }: MoneyFieldProps<Values, Name>): ReactNode {
@@ -36,6 +39,7 @@ export function MoneyField<Values extends FieldValues, Name extends FieldPath<Va
         </Text>
       }
       validate={(text, values) => {
+        if (isOptional && text === "") return undefined;
         const amount = parseAmount(text);
         return typeof amount === "number" ? validate?.(amount, values) : amount;
       }}

@@ -1,0 +1,87 @@
+import type { Loan } from "@lending/core/api/loans.ts";
+import type { Day } from "@lending/core/day.ts";
+import type { LoanPosition } from "@lending/core/loan/position.ts";
+import { getLoanRepayOptions } from "@lending/core/loan/repay-options.ts";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "../../ui/button.tsx";
+import { HeroCard } from "../../ui/card.tsx";
+import { DueDate } from "../../ui/due-date.tsx";
+import { Split } from "../../ui/layout.tsx";
+import { Money } from "../../ui/money.tsx";
+import { Progress } from "../../ui/progress.tsx";
+import { Row } from "../../ui/row.tsx";
+import { StatusChip } from "../../ui/status-chip.tsx";
+import { Caption, Text } from "../../ui/text.tsx";
+
+interface LoanHeroProps {
+  loan: Loan;
+  position: LoanPosition;
+}
+
+export function OpenLoanHero({ loan, position }: LoanHeroProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [nextDue] = position.dues;
+  // Paying through the last late installment brings the loan up to date.
+  const installmentId = position.installments.findLast(({ status }) => status === "late")?.id;
+  const repayOptions = getLoanRepayOptions(position, installmentId);
+  return (
+    <HeroCard>
+      <Outstanding position={position} />
+      {nextDue && <DueDate day={nextDue.dueDate} />}
+      {position.unpaidPenalty > 0 && (
+        <Row label={t("loans.includedPenalty")} value={position.unpaidPenalty} />
+      )}
+      <PaidProgress loan={loan} position={position} />
+      {repayOptions && (
+        <Button
+          requiresConnection
+          label={t("loans.payAmount", { amount: repayOptions.installment.amount })}
+          onPress={() =>
+            navigation.navigate("Repay", { product: loan.type, accountId: loan.id, installmentId })
+          }
+        />
+      )}
+    </HeroCard>
+  );
+}
+
+export function ClosedLoanHero({ loan, position, closedOn }: LoanHeroProps & { closedOn: Day }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <HeroCard>
+      <Outstanding position={position} />
+      {position.status === "paid" ? (
+        <>
+          <Text>{t("loans.paidOff", { closedOn, totalPaid: position.totalPaid })}</Text>
+          <PaidProgress loan={loan} position={position} />
+        </>
+      ) : (
+        <Text>{t("loans.refund.summary", { closedOn })}</Text>
+      )}
+    </HeroCard>
+  );
+}
+
+function Outstanding({ position }: { position: LoanPosition }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <Split>
+        <Caption>{t("loans.outstanding")}</Caption>
+        <StatusChip status={position.status} />
+      </Split>
+      <Money variant="figure" amount={position.balance} />
+    </View>
+  );
+}
+
+function PaidProgress({ loan: { termMonths }, position: { paidCount } }: LoanHeroProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Progress value={paidCount} max={termMonths} label={t("loans.progress", { paidCount, termMonths })} />
+  );
+}
