@@ -32,13 +32,9 @@ export async function migrateDatabase(db: Database): Promise<string[]> {
   return results.map((result) => result.migrationName);
 }
 
-export async function listPendingMigrations(db: Database): Promise<string[]> {
-  const migrations = await createMigrator(db).getMigrations();
-  return migrations.filter((migration) => !migration.executedAt).map((migration) => migration.name);
-}
-
 export async function assertMigrated(db: Database): Promise<void> {
-  const pendingCount = (await listPendingMigrations(db)).length;
+  const migrations = await createMigrator(db).getMigrations();
+  const pendingCount = migrations.filter((migration) => !migration.executedAt).length;
   if (pendingCount > 0) {
     throw new Error(`The database is not migrated (${pendingCount} pending). Run: npm run ops -- migrate`);
   }

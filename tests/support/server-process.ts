@@ -41,11 +41,11 @@ export async function findFreePort() {
 }
 
 /** Resolves once /health answers. To restart a server at the same URL, pass its `port` as PORT. */
-export async function startServerProcess(entry: URL, environment: Environment, args: string[] = []) {
+export async function startServerProcess(entry: URL, environment: Environment) {
   const port = environment.PORT ?? (await findFreePort());
   const url = `http://127.0.0.1:${port}`;
   const api = createApiClient(url);
-  const { child, exit, getOutput } = spawnNode(entry, { PUBLIC_URL: url, ...environment, PORT: port }, args);
+  const { child, exit, getOutput } = spawnNode(entry, { PUBLIC_URL: url, ...environment, PORT: port });
 
   const deadline = Date.now() + START_TIMEOUT_MS;
   while (!(await api.get("/health").catch(() => undefined))) {

@@ -34,7 +34,7 @@ function sumEntries(entries: Entry[]): Record<string, number> {
     const isIncrease = debit === sides.debit && credit === sides.credit;
     const isDecrease = debit === sides.credit && credit === sides.debit;
     const key = isIncrease || isDecrease ? kind : `${kind} (debit ${debit}, credit ${credit})`;
-    totals[key] = (totals[key] ?? 0) + (isDecrease ? -amount : amount);
+    totals[key] = (totals[key] ?? 0) + (isDecrease ? -1 : 1) * amount;
   }
   return totals;
 }
