@@ -1,14 +1,7 @@
 import { expect } from "@playwright/test";
 import { createVerifiedCustomer, signIn } from "../support/customers.ts";
 import { test } from "./support/fixtures.ts";
-import { signInThroughScreens } from "./support/sign-in.ts";
-
-async function signOut(app, page) {
-  await app.openTab("Account");
-  await app.tapButton("Sign out");
-  await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
-  await expect(page.getByRole("button", { name: "Send code" })).toBeVisible();
-}
+import { signInThroughScreens, signOut } from "./support/sign-in.ts";
 
 test("a restart keeps the customer signed in, with no network", async ({ app, page, world }) => {
   const customer = await createVerifiedCustomer(world);

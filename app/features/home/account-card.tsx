@@ -3,6 +3,7 @@ import type { AccountCard as CardFacts } from "@lending/core/api/ledger.ts";
 import { countDaysBetween } from "@lending/core/day.ts";
 import type { Centavos } from "@lending/core/money.ts";
 import { useNavigation } from "@react-navigation/native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,14 +11,15 @@ import { useToday } from "../../api/use-server-time.ts";
 import { ACCOUNT_ROUTES } from "../../navigation/account-routes.ts";
 import { Card } from "../../ui/card.tsx";
 import { DueDate } from "../../ui/due-date.tsx";
-import { IconBadge } from "../../ui/icon.tsx";
-import { Fill, Inline, Split } from "../../ui/layout.tsx";
+import { Icon, IconBadge } from "../../ui/icon.tsx";
+import { Fill, Inline } from "../../ui/layout.tsx";
 import { Money } from "../../ui/money.tsx";
 import { PRODUCT_ICONS } from "../../ui/product-visuals.ts";
 import { Progress } from "../../ui/progress.tsx";
 import { StatusChip } from "../../ui/status-chip.tsx";
 import { Caption, Text } from "../../ui/text.tsx";
 import { useTheme } from "../../ui/theme.tsx";
+import { SPACE } from "../../ui/tokens.ts";
 
 export function AccountCard({ account }: { account: HomeAccount }): ReactNode {
   const { t } = useTranslation();
@@ -30,18 +32,15 @@ export function AccountCard({ account }: { account: HomeAccount }): ReactNode {
       <Inline gap="md">
         {!isStacked && <IconBadge icon={PRODUCT_ICONS[card.product]} />}
         <Fill>
-          <Split>
-            <View style={styles.name}>
-              <Text variant="strong">{t(`common.product.${card.product}`)}</Text>
-              {"storeName" in card && <Caption>{card.storeName}</Caption>}
-            </View>
-            <View style={!isStacked && styles.amount}>
-              <Money variant="heading" amount={headline.amount} />
-              <Caption>{t(`home.accounts.${headline.kind}`)}</Caption>
-            </View>
-          </Split>
+          <Text variant="strong">{t(`common.product.${card.product}`)}</Text>
+          {"storeName" in card && <Caption>{card.storeName}</Caption>}
         </Fill>
+        <Icon icon={ChevronRight} color="outline" size={20} />
       </Inline>
+      <View style={styles.headline}>
+        <Money variant={isStacked ? "heading" : "title"} amount={headline.amount} />
+        <Caption>{t(`home.accounts.${headline.kind}`)}</Caption>
+      </View>
       <AccountProgress card={card} />
       {card.status !== "active" && card.status !== "overdue" && <StatusChip status={card.status} />}
       {nextDue && <DueDate day={nextDue.dueDate} />}
@@ -96,6 +95,5 @@ function AccountProgress({ card }: { card: CardFacts }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  name: { flexShrink: 1 },
-  amount: { alignItems: "flex-end" },
+  headline: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACE.sm },
 });

@@ -3,12 +3,12 @@ import { summarizeUpcomingDues, UPCOMING_WINDOW_DAYS } from "@lending/core/upcom
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useToday } from "../../api/use-server-time.ts";
 import { ACCOUNT_ROUTES } from "../../navigation/account-routes.ts";
 import { HeroCard, ListCard } from "../../ui/card.tsx";
 import { DueDate } from "../../ui/due-date.tsx";
 import { EmptyState } from "../../ui/empty-state.tsx";
+import { HeroAmount } from "../../ui/hero-amount.tsx";
 import { EmptyIllustration } from "../../ui/illustrations/states.tsx";
 import { Divider, Stack } from "../../ui/layout.tsx";
 import { ListRow } from "../../ui/list-row.tsx";
@@ -51,10 +51,7 @@ function UpcomingDues({ allDues }: { allDues: AccountDue[] }): ReactNode {
   return (
     <>
       <HeroCard>
-        <View>
-          <Caption>{t("home.comingUp.total", { dayCount: UPCOMING_WINDOW_DAYS })}</Caption>
-          <Money variant="figure" amount={total} />
-        </View>
+        <HeroAmount label={t("home.comingUp.total", { dayCount: UPCOMING_WINDOW_DAYS })} amount={total} />
         <Divider />
         {paydayTotals.map(({ payday, total: paydayTotal }) => (
           <Row key={payday} label={t("home.comingUp.paydayTotal", { payday })} value={paydayTotal} />

@@ -6,6 +6,7 @@ import { Section } from "../../ui/layout.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
 import { ScreenBody } from "../../ui/screen-body.tsx";
 import { Screen } from "../../ui/screen.tsx";
+import { LiveCodeNotice } from "../credit-line/live-code-notice.tsx";
 import { AccountCard } from "./account-card.tsx";
 import { InProgress } from "./in-progress.tsx";
 import { KycPrompt } from "./kyc-prompt.tsx";
@@ -34,10 +35,11 @@ function HomeBody({ home }: { home: Home }): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
   useEffect(() => {
-    void prefetchDetails(session, home);
+    prefetchDetails(session, home);
   }, [session, home]);
   return (
     <ScreenBody>
+      <LiveCodeNotice />
       <NextPayment home={home} />
       <KycPrompt status={home.kycStatus} />
       {home.owedToYou > 0 && <MoneyOwed home={home} />}

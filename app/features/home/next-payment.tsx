@@ -9,10 +9,11 @@ import { View } from "react-native";
 import { Button } from "../../ui/button.tsx";
 import { HeroCard, ListCard } from "../../ui/card.tsx";
 import { DueDate } from "../../ui/due-date.tsx";
+import { HeroAmount } from "../../ui/hero-amount.tsx";
 import { Stack } from "../../ui/layout.tsx";
 import { ListRow } from "../../ui/list-row.tsx";
-import { Money } from "../../ui/money.tsx";
 import { Caption } from "../../ui/text.tsx";
+import { useTheme } from "../../ui/theme.tsx";
 import { PendingPaymentButton } from "../repayments/pending-payment-button.tsx";
 import type { PendingRepayment } from "../repayments/queries.ts";
 
@@ -58,13 +59,16 @@ interface PaymentHeroProps {
 function PaymentHero({ accountId, card, due, pendingRepayment }: PaymentHeroProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isStacked } = useTheme();
   const { product } = card;
-  const detail = card.product === "credit" ? t("home.minimumDue") : card.storeName;
+  const labelParts: string[] = [t(`common.product.${product}`)];
+  if (card.product === "credit") labelParts.push(t("home.minimumDue"));
+  // At large text, a store's name would push Pay off the screen.
+  else if (!isStacked) labelParts.push(card.storeName);
   return (
     <HeroCard>
       <View>
-        <Caption>{`${t(`common.product.${product}`)} · ${detail}`}</Caption>
-        <Money variant="figure" amount={due.amount} />
+        <HeroAmount label={labelParts.join(" · ")} amount={due.amount} />
         {card.product !== "credit" && card.unpaidPenalty > 0 && (
           <Caption>{t("home.includesPenalty", { penalty: card.unpaidPenalty })}</Caption>
         )}

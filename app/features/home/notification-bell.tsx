@@ -29,10 +29,10 @@ export function NotificationBell({ unreadCount }: { unreadCount: number }): Reac
 const styles = StyleSheet.create({
   badge: {
     position: "absolute",
-    top: SPACE.sm,
-    right: SPACE.sm,
-    width: SPACE.lg,
-    height: SPACE.lg,
+    top: 10,
+    right: 10,
+    width: SPACE.md,
+    height: SPACE.md,
     borderRadius: RADIUS.full,
     borderWidth: 2,
     pointerEvents: "none",

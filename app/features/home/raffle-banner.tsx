@@ -21,8 +21,8 @@ export function RaffleBanner({ raffle }: { raffle: NonNullable<Home["raffle"]> }
       <Inline gap="md">
         {!isStacked && <IconBadge icon={Ticket} tone="reward" />}
         <Fill>
-          <Text variant="strong">{`${t("home.raffle.title")} · ${raffle.topPrize}`}</Text>
-          <Caption>{t("home.raffle.entries", { count: raffle.entryCount, drawDay })}</Caption>
+          <Text variant="strong">{`${t("home.raffle.title")} · ${t("home.raffle.entries", { count: raffle.entryCount })}`}</Text>
+          <Caption>{t("home.raffle.prize", { topPrize: raffle.topPrize, drawDay })}</Caption>
         </Fill>
         <Icon icon={ChevronRight} color="textMuted" size={20} />
       </Inline>

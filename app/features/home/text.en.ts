@@ -24,7 +24,7 @@ export const home = {
     cause: {
       overpayment: "You paid more than was left",
       refund: "The store refunded what you had paid for",
-      extra_deposit_money: "We received money it didn't need",
+      extra_deposit_money: "You sent more than it needed",
       reversed_payment: "Already sent to you, from a payment later reversed",
     },
     request: "Get my money",
@@ -53,15 +53,16 @@ export const home = {
   },
   offers: {
     title: "Get started",
-    product: "Buy now, pay monthly. Up to {{maxFinanced, limit}}.",
-    credit: "Up to {{interestFreeDays}} days with no interest.",
+    product: "Buy now, pay monthly.\nUp to {{maxFinanced, limit}}.",
+    credit: "Shop with no interest for up to {{interestFreeDays}} days.",
     moto: "Ride home with as little as {{minDownPaymentRate, percent}} down.",
-    deposit: "Grow your savings, from {{minDeposit, limit}}.",
+    deposit: "Grow your savings.\nFrom {{minDeposit, limit}}.",
   },
   raffle: {
     title: "Raffle",
-    entries_one: "{{count}} entry · draw on {{drawDay, day}}",
-    entries_other: "{{count}} entries · draw on {{drawDay, day}}",
+    entries_one: "{{count}} entry",
+    entries_other: "{{count}} entries",
+    prize: "{{topPrize}}, drawn on {{drawDay, day}}",
   },
   comingUp: {
     title: "Coming up",

@@ -28,7 +28,7 @@ export const home: Translation<typeof english> = {
     cause: {
       overpayment: "Sobra ang naibayad mo",
       refund: "Ni-refund ng tindahan ang nabayaran mo na",
-      extra_deposit_money: "May natanggap kaming perang hindi na kailangan dito",
+      extra_deposit_money: "Sobra ang naipadala mo",
       reversed_payment: "Naipadala na sa iyo, mula sa bayad na binawi",
     },
     request: "Kunin ang pera ko",
@@ -64,7 +64,8 @@ export const home: Translation<typeof english> = {
   },
   raffle: {
     title: "Raffle",
-    entries: "{{count, linked}} entry · bunutan sa {{drawDay, day}}",
+    entries: "{{count, linked}} entry",
+    prize: "{{topPrize}}, bubunutin sa {{drawDay, day}}",
   },
   comingUp: {
     title: "Mga babayaran",

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useApiQuery } from "../../api/use-api-query.ts";
 import type { ScreenProps } from "../../navigation/params.ts";
 import { Button } from "../../ui/button.tsx";
 import { EmptyState } from "../../ui/empty-state.tsx";
@@ -9,6 +8,7 @@ import { EmptyIllustration } from "../../ui/illustrations/states.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
 import { ScreenBody } from "../../ui/screen-body.tsx";
 import { Screen } from "../../ui/screen.tsx";
+import { useDeposit } from "../deposits/queries.ts";
 import { useHome } from "../home/queries.ts";
 import { PayoutForm } from "./payout-form.tsx";
 import { type PayoutMutation, useRequestPayout } from "./queries.ts";
@@ -43,7 +43,7 @@ function MoneyOwedPayout({ mutation }: { mutation: PayoutMutation }): ReactNode 
 
 function DepositPayout({ depositId, mutation }: { depositId: string; mutation: PayoutMutation }): ReactNode {
   return (
-    <Loaded query={useApiQuery("GET /deposits/:id", { params: { id: depositId } })}>
+    <Loaded query={useDeposit(depositId)}>
       {({ withdrawal, withdrawalRequestedOn, paidOutOn }) => {
         if (!withdrawal || paidOutOn) return <PayoutUnavailable code="nothing_to_withdraw" />;
         if (withdrawalRequestedOn) return <PayoutUnavailable code="payout_already_requested" />;

@@ -11,8 +11,8 @@ import { useDraft, useDraftForm } from "../../runtime/use-draft.ts";
 import { Button } from "../../ui/button.tsx";
 import { HeroCard } from "../../ui/card.tsx";
 import { Field } from "../../ui/form/field.tsx";
+import { HeroAmount } from "../../ui/hero-amount.tsx";
 import { Stack } from "../../ui/layout.tsx";
-import { Money } from "../../ui/money.tsx";
 import { Notice } from "../../ui/notice.tsx";
 import { ScreenBody } from "../../ui/screen-body.tsx";
 import { Sheet } from "../../ui/sheet.tsx";
@@ -68,8 +68,7 @@ export function PayoutForm({
     <ScreenBody footer={<Button label={t("common.continue")} requiresConnection onPress={openReview} />}>
       <HeroCard>
         <View>
-          <Caption>{t("payouts.form.amount")}</Caption>
-          <Money variant="figure" amount={amount} />
+          <HeroAmount label={t("payouts.form.amount")} amount={amount} />
           {forgoneInterest > 0 && <Caption>{t("payouts.form.forgoneInterest", { forgoneInterest })}</Caption>}
         </View>
       </HeroCard>

@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import type { World } from "../../support/world.ts";
 import type { AppDriver } from "./app-driver.ts";
 
 export function getCreditCode(page: Page) {
@@ -16,4 +17,8 @@ export async function requestCreditCode(app: AppDriver, amountText: string) {
   await app.tapButton("Use credit");
   await app.fillField("How much will you spend?", amountText);
   await app.tapButton("Get code");
+}
+
+export async function countUnusedCodes(world: World) {
+  return (await world.runSql("select id from purchase_codes where status = 'issued'")).length;
 }

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import type { Customer } from "../../support/customers.ts";
 import { readRepayment } from "../../support/payments.ts";
 
@@ -18,4 +18,12 @@ export function closePaymentPage(page: Page) {
 export async function readPendingRepayment(customer: Customer) {
   const { pendingRepayments } = await customer.api.get("/home");
   return readRepayment(customer, pendingRepayments[0]);
+}
+
+/** Goes from Home to the payment page, for the amount that the app proposes. Returns the pending repayment. */
+export async function startPaymentFromHome(page: Page, customer: Customer) {
+  await page.getByRole("button", { name: "Pay", exact: true }).click();
+  await page.getByRole("button", { name: /^Pay ₱/ }).click();
+  await expect(getPaymentPageButton(page, "Pay successfully")).toBeVisible();
+  return readPendingRepayment(customer);
 }
