@@ -27,8 +27,13 @@ export interface Config {
   smsDailyLimit: number;
   /** The addresses and CIDR ranges whose X-Forwarded-For header is believed. */
   trustedProxies: string[];
-  /** Requests a minute, counted by each server. */
-  rateLimits: { perAddress: number; perCredential: number };
+  /** Counted by each server: requests a minute to all routes, and requests an hour to each costly route. */
+  rateLimits: {
+    perAddress: number;
+    perCredential: number;
+    costlyPerAddress: number;
+    costlyPerCustomer: number;
+  };
   minAppVersion: string | undefined;
   logLevel: string;
 }
@@ -68,6 +73,8 @@ export const environmentSchema = z.object({
   TRUST_PROXY: listSchema.pipe(z.array(proxySchema)).default([]),
   RATE_LIMIT_PER_ADDRESS: z.coerce.number().int().positive().default(30_000),
   RATE_LIMIT_PER_CREDENTIAL: z.coerce.number().int().positive().default(1200),
+  RATE_LIMIT_COSTLY_PER_ADDRESS: z.coerce.number().int().positive().default(1000),
+  RATE_LIMIT_COSTLY_PER_CUSTOMER: z.coerce.number().int().positive().default(60),
   MIN_APP_VERSION: z
     .string()
     .regex(/^\d+\.\d+\.\d+$/, "Expected a version such as 1.2.0")
@@ -108,6 +115,8 @@ export function parseConfig(environment: Environment): Config {
     rateLimits: {
       perAddress: variables.RATE_LIMIT_PER_ADDRESS,
       perCredential: variables.RATE_LIMIT_PER_CREDENTIAL,
+      costlyPerAddress: variables.RATE_LIMIT_COSTLY_PER_ADDRESS,
+      costlyPerCustomer: variables.RATE_LIMIT_COSTLY_PER_CUSTOMER,
     },
     minAppVersion: variables.MIN_APP_VERSION,
     logLevel: variables.LOG_LEVEL,

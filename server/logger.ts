@@ -6,6 +6,8 @@ export function createLogger(level: string): Logger {
     level,
     timestamp: stdTimeFunctions.isoTime,
     formatters: { level: (label) => ({ level: label }) },
+    // @fastify/websocket logs the URL of a refused upgrade as `path`, and a URL can hold search text.
+    redact: { paths: ["path"], remove: true },
     serializers: { err: serializeError },
   });
 }

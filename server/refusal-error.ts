@@ -25,6 +25,11 @@ export function createUnauthorizedError(): RefusalError {
   return new RefusalError({ code: "unauthorized" }, 401);
 }
 
+/** The server has no capacity for the request at this moment. */
+export function createBusyError(): RefusalError {
+  return new RefusalError({ code: "rate_limited", retryAfterSeconds: 5 }, 429);
+}
+
 export function createFieldError(field: string, message: string): RefusalError {
   return new RefusalError({ code: "invalid_request", errors: [{ field, message }] }, 400);
 }

@@ -81,6 +81,7 @@ export const applicationRoutes = {
     summary: "Apply for a product loan, a motorcycle loan or the credit line",
     auth: "customer",
     isIdempotent: true,
+    isCostly: true,
     body: applicationRequestSchema,
     response: applicationSchema,
   },

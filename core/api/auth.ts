@@ -3,6 +3,7 @@ import type { PhoneRefusal } from "../phone.ts";
 import { OTP_LENGTH } from "../sign-in.ts";
 import { languageSchema, userSchema } from "./customers.ts";
 import type { RouteTable } from "./route-spec.ts";
+import { createTextSchema } from "./schemas.ts";
 
 export type AuthRefusal =
   | PhoneRefusal
@@ -13,7 +14,7 @@ export type AuthRefusal =
   | { code: "sign_in_locked"; retryAfterSeconds: number }
   | { code: "sms_unavailable" };
 
-const phoneSchema = z.string().max(40).describe("A Philippine mobile number, in any usual notation");
+const phoneSchema = createTextSchema(40).describe("A Philippine mobile number, in any usual notation");
 
 const coordinatesSchema = z.object({
   latitude: z.number().min(-90).max(90),
@@ -35,7 +36,7 @@ const signInRequestSchema = z.object({
 });
 export type SignInRequest = z.output<typeof signInRequestSchema>;
 
-const refreshRequestSchema = z.object({ refreshToken: z.string().max(1000) });
+const refreshRequestSchema = z.object({ refreshToken: createTextSchema(1000) });
 
 const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.output<typeof tokensSchema>;
@@ -47,12 +48,14 @@ export const authRoutes = {
   "POST /auth/request-otp": {
     summary: "Send a sign-in code by SMS. The reply is the same whether or not the number is registered",
     auth: "none",
+    isCostly: true,
     body: otpRequestSchema,
     response: z.object({ resendAfterSeconds: z.int() }),
   },
   "POST /auth/verify-otp": {
     summary: "Sign in with the newest code. A new number is registered",
     auth: "none",
+    isCostly: true,
     body: signInRequestSchema,
     response: signInResultSchema,
   },

@@ -176,6 +176,7 @@ export const creditLineRoutes = {
     summary: "Get a code that pays a store up to an amount. It voids the previous code",
     auth: "customer",
     isIdempotent: true,
+    isCostly: true,
     body: z.object({ amount: positiveAmountSchema }),
     response: creditCodeSchema,
   },

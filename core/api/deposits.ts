@@ -71,6 +71,7 @@ export const depositRoutes = {
     summary: "Create a time deposit, which a deposit_funding repayment then opens",
     auth: "customer",
     isIdempotent: true,
+    isCostly: true,
     body: depositRequestSchema,
     response: timeDepositSchema,
   },

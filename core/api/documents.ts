@@ -4,7 +4,12 @@ import { idParamsSchema } from "./schemas.ts";
 /** A certificate is refused unless what it certifies is true today. */
 export type DocumentRefusal = { code: "loan_not_paid" } | { code: "deposit_not_held" };
 
-const pdfRoute = { auth: "customer", params: idParamsSchema, responseType: "application/pdf" } as const;
+const pdfRoute = {
+  auth: "customer",
+  isCostly: true,
+  params: idParamsSchema,
+  responseType: "application/pdf",
+} as const;
 
 export const documentRoutes = {
   "GET /loans/:id/disclosure.pdf": { ...pdfRoute, summary: "Download a loan's disclosure statement" },

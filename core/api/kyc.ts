@@ -32,11 +32,13 @@ export const kycRoutes = {
   "PUT /kyc/photos/id": {
     summary: "Upload the photo of the ID, as JPEG or PNG bytes",
     auth: "customer",
+    isCostly: true,
     rawBody: { maxBytes: MAX_PHOTO_BYTES },
   },
   "PUT /kyc/photos/selfie": {
     summary: "Upload the selfie, as JPEG or PNG bytes",
     auth: "customer",
+    isCostly: true,
     rawBody: { maxBytes: MAX_PHOTO_BYTES },
   },
   "POST /kyc": {

@@ -46,6 +46,7 @@ export const payoutRoutes = {
     summary: "Request a payout of a deposit or of money owed, to an account in the customer's verified name",
     auth: "customer",
     isIdempotent: true,
+    isCostly: true,
     body: payoutRequestSchema,
     response: payoutSchema,
   },

@@ -7,7 +7,7 @@ import {
   idParamsSchema,
   idSchema,
   instantSchema,
-  positiveAmountSchema,
+  paymentAmountSchema,
   productSchema,
 } from "./schemas.ts";
 
@@ -16,7 +16,7 @@ export type RepaymentRefusal = PaymentAmountRefusal | { code: "payment_provider_
 const repaymentRequestSchema = z.object({
   targetType: z.enum(["installment", "statement", "credit_line", "deposit_funding"]),
   targetId: idSchema,
-  amount: positiveAmountSchema,
+  amount: paymentAmountSchema,
 });
 export type RepaymentRequest = z.output<typeof repaymentRequestSchema>;
 
@@ -54,6 +54,7 @@ export const repaymentRoutes = {
     summary: "Start a repayment or fund a deposit",
     auth: "customer",
     isIdempotent: true,
+    isCostly: true,
     body: repaymentRequestSchema,
     response: repaymentSchema,
   },

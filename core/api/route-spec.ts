@@ -11,6 +11,8 @@ export interface RouteSpec {
   rawBody?: { maxBytes: number };
   /** The route creates a resource: it accepts an Idempotency-Key header and answers 201. */
   isIdempotent?: true;
+  /** A request takes much CPU, sends an SMS or leaves a row behind, so the route has an hourly limit of its own. */
+  isCostly?: true;
   /** With neither `response` nor `responseType`, the route answers 204. */
   response?: z.ZodType;
   responseType?: "text/html" | "application/pdf";

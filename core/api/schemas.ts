@@ -14,6 +14,9 @@ export const centavosSchema = z.int().refine(isCentavos);
 export const amountSchema = z.int().min(0).max(MAX_REQUEST_AMOUNT).refine(isCentavos);
 export const positiveAmountSchema = z.int().min(1).max(MAX_REQUEST_AMOUNT).refine(isCentavos);
 
+/** Bounded by the payoff instead, which interest can take past `MAX_REQUEST_AMOUNT`. */
+export const paymentAmountSchema = centavosSchema.min(1);
+
 export const rateSchema = z
   .string()
   .regex(RATE_PATTERN, { error: 'Expected a decimal string such as "0.015"', abort: true })

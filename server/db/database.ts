@@ -28,6 +28,10 @@ export function connectDatabase(
     statement_timeout: statementTimeoutMs,
     // Releases the locks of a server that froze or lost its network in the middle of a transaction.
     idle_in_transaction_session_timeout: statementTimeoutMs * 2,
+    // A database that stops answering cannot enforce statement_timeout. Only in pipeline mode does pg also
+    // close the connection of a query that times out, which keeps it out of the pool.
+    query_timeout: statementTimeoutMs * 2,
+    pipeline: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     max: poolSize,

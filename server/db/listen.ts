@@ -33,6 +33,7 @@ export async function subscribeToChannel(
       connectionString: config.databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       keepAlive: true,
+      keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     });
     activeClient = client;
     client.on("error", logConnectionError);

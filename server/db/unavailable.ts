@@ -7,7 +7,7 @@ const NETWORK_ERROR_CODE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREA
 
 /** pg gives these errors no code. */
 const CONNECTION_ERROR_MESSAGE =
-  /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
+  /^Connection terminated|^Query read timeout|^timeout exceeded when trying to connect|is not queryable$/;
 
 /** Whether `error` means that the database is down or overloaded, so that the same request may succeed later. */
 export function isDatabaseUnavailable(error: Error & { code?: string }): boolean {

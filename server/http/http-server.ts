@@ -1,12 +1,13 @@
 import { randomUUID } from "node:crypto";
+import { maxHeaderSize } from "node:http";
 import compress from "@fastify/compress";
 import helmet from "@fastify/helmet";
-import swagger from "@fastify/swagger";
-import { fastify, type FastifyBaseLogger, type FastifyInstance } from "fastify";
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import { fastify, type FastifyBaseLogger, type FastifyInstance, type FastifyRequest } from "fastify";
+import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import type { Context } from "../context.ts";
 import { createNotFoundError } from "../refusal-error.ts";
 import { addAppVersionCheck } from "./app-version.ts";
+import { addOpenApi } from "./openapi.ts";
 import { sendProblem } from "./problem.ts";
 import { RequestLogController } from "./request-log.ts";
 
@@ -31,6 +32,8 @@ export async function createHttpServer(context: Context): Promise<FastifyInstanc
     // While draining, a request on an open connection is served and the connection then closes.
     return503OnClosing: false,
     bodyLimit: MAX_JSON_BODY_BYTES,
+    // Leaves a long path parameter to the route's schema, whose refusal names it.
+    routerOptions: { maxParamLength: maxHeaderSize },
     genReqId: () => randomUUID(),
     frameworkErrors: sendProblem,
   });
@@ -39,6 +42,7 @@ export async function createHttpServer(context: Context): Promise<FastifyInstanc
   server.setErrorHandler(sendProblem);
   server.setNotFoundHandler((request, reply) => sendProblem(createNotFoundError(), request, reply));
 
+  server.addHook("onRequest", ignoreTypeOfEmptyBody);
   server.addHook("onRequest", async (request, reply) => {
     reply.header("cache-control", "no-store");
     reply.header("x-request-id", request.id);
@@ -58,23 +62,8 @@ export async function createHttpServer(context: Context): Promise<FastifyInstanc
   return server;
 }
 
-async function addOpenApi(server: FastifyInstance): Promise<void> {
-  await server.register(swagger, {
-    transform: jsonSchemaTransform,
-    openapi: {
-      openapi: "3.1.0",
-      info: {
-        title: "Lending Savings API",
-        version: "1",
-        description: "Amounts are integer centavos. Days are Manila's.",
-      },
-      components: {
-        securitySchemes: {
-          customer: { type: "http", scheme: "bearer", description: "An access token" },
-          store: { type: "http", scheme: "bearer", description: "A store key" },
-        },
-      },
-    },
-  });
-  server.get("/openapi.json", { schema: { summary: "This document", security: [] } }, () => server.swagger());
+/** Many HTTP clients send a Content-Type with no body, which Fastify would refuse as malformed. */
+async function ignoreTypeOfEmptyBody({ raw: { headers } }: FastifyRequest): Promise<void> {
+  const hasBody = "transfer-encoding" in headers || Number(headers["content-length"]) > 0;
+  if (!hasBody) delete headers["content-type"];
 }

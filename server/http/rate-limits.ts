@@ -1,9 +1,15 @@
-import rateLimit from "@fastify/rate-limit";
-import { MINUTE_MS } from "@lending/core/day.ts";
+import rateLimit, { normalizeIP } from "@fastify/rate-limit";
+import { HOUR_MS, MINUTE_MS } from "@lending/core/day.ts";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { Config } from "../config.ts";
 import { RefusalError } from "../refusal-error.ts";
 import { getPrincipalId } from "./authentication.ts";
+
+declare module "fastify" {
+  interface FastifyContextConfig {
+    isCostly?: boolean;
+  }
+}
 
 type RateLimiter = ReturnType<FastifyInstance["createRateLimit"]>;
 
@@ -21,6 +27,20 @@ export async function addRateLimits(server: FastifyInstance, limits: Config["rat
   });
   server.addHook("preParsing", (request) => enforceLimit(addressLimiter, request));
   server.addHook("preValidation", (request) => enforceLimit(credentialLimiter, request));
+  addCostlyRouteLimit(server, limits);
+}
+
+/** Each route has its own count, so that downloading too many documents never stops a customer from paying. */
+function addCostlyRouteLimit(server: FastifyInstance, limits: Config["rateLimits"]): void {
+  const limiter = server.createRateLimit({
+    timeWindow: HOUR_MS,
+    max: ({ principal }) => (principal ? limits.costlyPerCustomer : limits.costlyPerAddress),
+    keyGenerator: ({ routeOptions, principal, ip }) =>
+      `${routeOptions.url} ${principal ? getPrincipalId(principal) : normalizeIP(ip)}`,
+  });
+  server.addHook("preHandler", async (request) => {
+    if (request.routeOptions.config.isCostly) await enforceLimit(limiter, request);
+  });
 }
 
 async function enforceLimit(countRequest: RateLimiter, request: FastifyRequest): Promise<void> {

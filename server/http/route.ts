@@ -4,6 +4,7 @@ import { type RouteKey, type RouteOutput, type Routes, routes } from "@lending/c
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from "fastify";
 import type { IdempotencyKey } from "../db/idempotency.ts";
 import { type CustomerPrincipal, getPrincipalId, type StorePrincipal } from "./authentication.ts";
+import { describeRawBody } from "./openapi.ts";
 import { getSuccessStatus, toFastifySchema } from "./route-schema.ts";
 
 interface PrincipalByAuth {
@@ -41,7 +42,7 @@ export function addRoute<Key extends RouteKey>(
     method,
     url,
     schema: toFastifySchema(spec),
-    config: { auth: spec.auth },
+    config: { auth: spec.auth, isCostly: spec.isCostly },
     handler: async (request, reply) => {
       // Fastify has validated each part against `spec`, which the compiler cannot follow through `Key`.
       const input = {
@@ -67,7 +68,7 @@ function addRawBodyRoute(server: FastifyInstance, options: RouteOptions): void {
   server.register(async (scope) => {
     scope.removeAllContentTypeParsers();
     scope.addContentTypeParser("*", { parseAs: "buffer" }, (_request, body, done) => done(null, body));
-    scope.route(options);
+    scope.route({ ...options, config: { ...options.config, swaggerTransform: describeRawBody } });
   });
 }
 

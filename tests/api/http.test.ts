@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { signIn } from "../support/customers.ts";
 import { createTestWorld } from "../support/test-world.ts";
 
 test("an unknown path is a 404 problem", async () => {
@@ -12,6 +13,15 @@ test("a validation problem names the field", async () => {
   const world = await createTestWorld();
   const response = await world.api.send("GET", "/pay/not-an-id");
   expect(response.body).toMatchObject({ status: 400, code: "invalid_request", errors: [{ field: "id" }] });
+});
+
+test.each([
+  ["POST", "/auth/sign-out-others", "application/json"],
+  ["POST", "/auth/sign-out-others", "application/x-www-form-urlencoded"],
+  ["DELETE", "/me", "application/json"],
+])("%s %s accepts no body with the content type %s", async (method, path, contentType) => {
+  const { api } = await signIn(await createTestWorld());
+  expect((await api.send(method, path, undefined, { "content-type": contentType })).status).toBe(204);
 });
 
 test("a reply carries the server's time", async () => {

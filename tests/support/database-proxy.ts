@@ -25,10 +25,16 @@ export async function startDatabaseProxy(targetUrl: string) {
     for (const socket of sockets) socket.destroy();
   }
 
+  /** Keeps the open connections open and forwards nothing more from them, as a failed network does. */
+  function stallConnections() {
+    for (const socket of sockets) socket.unpipe();
+  }
+
   await start();
   return {
     databaseUrl: Object.assign(new URL(targetUrl), { hostname: "127.0.0.1", port }).href,
     start,
     stop,
+    stallConnections,
   };
 }

@@ -1,4 +1,4 @@
-import { createTextSchema, instantSchema, positiveAmountSchema } from "@lending/core/api/schemas.ts";
+import { createTextSchema, instantSchema, paymentAmountSchema } from "@lending/core/api/schemas.ts";
 import type { Server } from "@lending/server/build-server.ts";
 import type { PaymentResult } from "@lending/server/ports.ts";
 import { createNotFoundError } from "@lending/server/refusal-error.ts";
@@ -14,7 +14,7 @@ const outcomeSchema = z.object({
   outcome: z.enum(["succeeded", "failed"]),
   paidAt: instantSchema.optional(),
   /** The amount taken, if it differs from the amount requested. */
-  amount: positiveAmountSchema.optional(),
+  amount: paymentAmountSchema.optional(),
   deliver: z.boolean().default(true),
 });
 

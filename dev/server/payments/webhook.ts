@@ -1,6 +1,6 @@
 // The simulated provider's webhook format: one JSON result, signed with HMAC-SHA256 as real gateways do.
 import { createHmac } from "node:crypto";
-import { positiveAmountSchema } from "@lending/core/api/schemas.ts";
+import { paymentAmountSchema } from "@lending/core/api/schemas.ts";
 import type { PaymentResult } from "@lending/server/ports.ts";
 import { z } from "zod";
 
@@ -11,7 +11,7 @@ const resultSchema = z.discriminatedUnion("status", [
   z.object({
     reference: z.string(),
     status: z.literal("succeeded"),
-    amount: positiveAmountSchema,
+    amount: paymentAmountSchema,
     paidAt: z.coerce.date(),
   }),
   z.object({ reference: z.string(), status: z.literal("failed") }),

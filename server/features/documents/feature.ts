@@ -5,6 +5,7 @@ import type { Context } from "../../context.ts";
 import type { Database } from "../../db/database.ts";
 import type { Feature, OwnedRow } from "../../feature.ts";
 import { addRoute } from "../../http/route.ts";
+import { createWorkQueue } from "../../work-queue.ts";
 import { readStatement } from "../credit-line/read-statements.ts";
 import { readDeposit } from "../deposits/read-deposit.ts";
 import { readLoan } from "../loans/read-loan.ts";
@@ -20,7 +21,12 @@ export const documentsFeature: Feature = { addRoutes: addDocumentRoutes };
 /** The end of an id is random, so it keeps the files of two loans apart in a customer's downloads. */
 const FILE_SUFFIX_LENGTH = 8;
 
+const MAX_QUEUED_DOCUMENTS = 8;
+
 function addDocumentRoutes(server: FastifyInstance, context: Context): void {
+  // Layout runs on the event loop, so each concurrent document would slow every other request.
+  const runQueued = createWorkQueue(MAX_QUEUED_DOCUMENTS);
+
   /** `readSubject` is the read behind the subject's JSON route, and answers 404 to anyone but its owner. */
   function addDocumentRoute<Subject>(
     key: keyof typeof documentRoutes,
@@ -31,7 +37,7 @@ function addDocumentRoutes(server: FastifyInstance, context: Context): void {
       const subject = await readSubject(context, { id, userId });
       const recipient = await loadRecipient(context.db, userId);
       const content = buildContent(subject, recipient);
-      const pdf = await renderPdf(content, recipient, context.clock.now());
+      const pdf = await runQueued(() => renderPdf(content, recipient, context.clock.now()));
       const fileName = `${content.fileName}-${id.slice(-FILE_SUFFIX_LENGTH)}.pdf`;
       reply.header("content-disposition", `attachment; filename="${fileName}"`);
       return pdf;

@@ -1,24 +1,24 @@
-import pLimit from "p-limit";
 import sharp from "sharp";
 import { RefusalError } from "../../refusal-error.ts";
-import { createBusyError } from "./upload-limits.ts";
+import { createWorkQueue } from "../../work-queue.ts";
 
 const JPEG_SIGNATURE = Buffer.from("ffd8ff", "hex");
 const PNG_SIGNATURE = Buffer.from("89504e470d0a1a0a", "hex");
 const MAX_INPUT_MEGAPIXELS = 17;
+/** The resizer buffers whole rows, so a very wide image exhausts memory even if it has few pixels. */
+const MAX_INPUT_SIDE_PIXELS = 10_000;
 const MAX_OUTPUT_SIDE_PIXELS = 2000;
 const MAX_QUEUED_PHOTOS = 16;
 
 /** One at a time: a decode can hold the whole bitmap, and it occupies a thread of the pool that verifies tokens. */
-const limitConcurrency = pLimit(1);
+const runQueued = createWorkQueue(MAX_QUEUED_PHOTOS);
 
 // No image is processed twice, so the cache would only retain memory.
 sharp.cache(false);
 
 /** Returns an upright JPEG of bounded size, with none of the input's metadata. */
-export async function reencodePhoto(input: Buffer): Promise<Buffer> {
-  if (limitConcurrency.pendingCount >= MAX_QUEUED_PHOTOS) throw createBusyError();
-  return limitConcurrency(() => convertToJpeg(input));
+export function reencodePhoto(input: Buffer): Promise<Buffer> {
+  return runQueued(() => convertToJpeg(input));
 }
 
 async function convertToJpeg(input: Buffer): Promise<Buffer> {
@@ -38,7 +38,7 @@ async function assertSupportedImage(input: Buffer): Promise<void> {
   const { width, height } = await sharp(input, { limitInputPixels: false })
     .metadata()
     .catch(refuseUnreadablePhoto);
-  if (width * height > MAX_INPUT_MEGAPIXELS * 1_000_000) {
+  if (width * height > MAX_INPUT_MEGAPIXELS * 1_000_000 || Math.max(width, height) > MAX_INPUT_SIDE_PIXELS) {
     throw new RefusalError({ code: "photo_too_large", maxMegapixels: MAX_INPUT_MEGAPIXELS });
   }
 }

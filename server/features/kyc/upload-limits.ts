@@ -2,7 +2,7 @@ import { finished } from "node:stream";
 import { MAX_PHOTO_BYTES } from "@lending/core/profile.ts";
 import type { FastifyInstance } from "fastify";
 import { getPrincipalId } from "../../http/authentication.ts";
-import { RefusalError } from "../../refusal-error.ts";
+import { createBusyError } from "../../refusal-error.ts";
 
 interface Upload {
   userId: string | null;
@@ -23,10 +23,6 @@ export function addUploadLimits(scope: FastifyInstance): void {
     activeUploads.add(upload);
     finished(reply.raw, () => activeUploads.delete(upload));
   });
-}
-
-export function createBusyError(): RefusalError {
-  return new RefusalError({ code: "rate_limited", retryAfterSeconds: 5 }, 429);
 }
 
 function hasCapacity(activeUploads: Upload[], upload: Upload): boolean {

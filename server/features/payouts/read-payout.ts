@@ -22,10 +22,19 @@ export async function listPayouts(
   userId: string,
   { cursor, depositId }: { cursor?: string; depositId?: string },
 ): Promise<Page<Payout>> {
+  if (depositId) await assertOwnsDeposit(db, { id: depositId, userId });
   const allPayouts = db.selectFrom("payouts").selectAll().where("userId", "=", userId);
   const query = depositId ? allPayouts.where("depositId", "=", depositId) : allPayouts;
   const payouts = await paginateQuery(query, { time: "createdAt", id: "id" }, cursor).execute();
   return toPage(payouts, ({ createdAt, id }) => ({ time: createdAt, id }), toPayout);
+}
+
+async function assertOwnsDeposit(db: Database, key: OwnedRow): Promise<void> {
+  await db
+    .selectFrom("timeDeposits")
+    .select("id")
+    .where((where) => where.and(key))
+    .executeTakeFirstOrThrow(createNotFoundError);
 }
 
 /** The app caches replies unencrypted, so the account number is shortened. */
