@@ -1,7 +1,12 @@
 import { randomUUIDv7 } from "node:crypto";
+import { DAY_MS } from "@lending/core/day.ts";
+import { sql } from "kysely";
 import type { Context } from "../context.ts";
 import { RefusalError } from "../refusal-error.ts";
 import { runTransaction, type Transaction } from "./transaction.ts";
+
+const KEY_LIFETIME_MS = 30 * DAY_MS;
+const DELETE_BATCH_SIZE = 10_000;
 
 export interface IdempotencyKey {
   /** The customer or store that sent the key. */
@@ -28,11 +33,20 @@ export function createResourceOnce(
   });
 }
 
+/** Deletes one batch. The scheduler calls it again every few seconds. */
+export async function deleteExpiredKeys({ db }: Context, now: Date): Promise<void> {
+  await sql`
+    delete from idempotency_keys where ctid = any(array(
+      select ctid from idempotency_keys where expires_at <= ${now}
+      order by expires_at limit ${DELETE_BATCH_SIZE} for update skip locked
+    ))`.execute(db);
+}
+
 /** The upsert waits for a concurrent holder of the key, and its no-op update returns that holder's row. */
 async function claimKey(tx: Transaction, idempotencyKey: IdempotencyKey, newId: string): Promise<string> {
   const claim = await tx.db
     .insertInto("idempotencyKeys")
-    .values({ ...idempotencyKey, resourceId: newId })
+    .values({ ...idempotencyKey, resourceId: newId, expiresAt: new Date(tx.now.getTime() + KEY_LIFETIME_MS) })
     .onConflict((conflict) => conflict.columns(["ownerId", "key"]).doUpdateSet({ key: idempotencyKey.key }))
     .returning(["fingerprint", "resourceId"])
     .executeTakeFirstOrThrow();

@@ -26,8 +26,11 @@ create table idempotency_keys (
   key text not null,
   fingerprint text not null,
   resource_id uuid not null,
+  expires_at timestamptz not null,
   primary key (owner_id, key)
 );
+
+create index idempotency_keys_expiry on idempotency_keys (expires_at);
 
 -- Set by the first server to use this database, so that a demo and production never share one.
 create type database_purpose as enum ('production', 'demo');

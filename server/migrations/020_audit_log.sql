@@ -10,12 +10,35 @@ create table operator_actions (
 create trigger append_only before update or delete or truncate on operator_actions
 for each statement execute function reject_modification();
 
-create view ops.audit_log as select * from operator_actions order by id desc;
+-- The details of an action that can identify a customer, such as a note. Only that customer's erasure deletes them.
+create table personal_action_details (
+  action_id bigint primary key,
+  user_id uuid not null,
+  details jsonb not null
+);
+
+create index personal_action_details_user on personal_action_details (user_id);
+
+create trigger append_only before update or truncate on personal_action_details
+for each statement execute function reject_modification();
+
+create view ops.audit_log as
+select id, recorded_at, actor, action,
+  details || coalesce((select details from personal_action_details where action_id = id), '{}') as details
+from operator_actions order by id desc;
 
 -- Every ops function calls this with its own name and arguments.
 create function record_operator_action(action text, details jsonb) returns void language sql
 begin atomic
   insert into operator_actions (action, details) values (action, details);
+end;
+
+-- Replaces record_operator_action for an action with a note or another personal detail.
+create function record_personal_action(action text, details jsonb, user_id uuid, personal_details jsonb)
+returns void language sql
+begin atomic
+  with entry as (insert into operator_actions (action, details) values (action, details) returning id)
+  insert into personal_action_details select entry.id, user_id, personal_details from entry;
 end;
 
 -- Row trigger for each table that the operator edits directly.

@@ -66,5 +66,7 @@ begin
     raise exception 'Give a note of 1 to 500 characters that tells the customer what to fix.';
   end if;
   perform decide_kyc(user_id, 'rejected', trim(note));
-  perform record_operator_action('reject_kyc', jsonb_build_object('user_id', user_id, 'note', note));
+  perform record_personal_action(
+    'reject_kyc', jsonb_build_object('user_id', user_id), user_id, jsonb_build_object('note', note)
+  );
 end $$;

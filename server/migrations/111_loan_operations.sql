@@ -41,7 +41,9 @@ begin
     raise exception 'Installment % of this loan has no penalty. Give the seq of one that has, from ops.installments.', seq;
   end if;
   update loans set waived_seqs = waived_seqs || seq where id = loan_id;
-  perform record_operator_action('waive_penalty', jsonb_build_object('loan_id', loan_id, 'seq', seq, 'note', note));
+  perform record_personal_action(
+    'waive_penalty', jsonb_build_object('loan_id', loan_id, 'seq', seq), loan.user_id, jsonb_build_object('note', note)
+  );
 end $$;
 
 create function ops.write_off_loan(loan_id uuid, note text) returns void
@@ -54,5 +56,7 @@ begin
     raise exception 'This loan is already %. Give the id of an active or overdue loan.', loan.status;
   end if;
   update loans set status = 'written_off' where id = loan_id;
-  perform record_operator_action('write_off_loan', jsonb_build_object('loan_id', loan_id, 'note', note));
+  perform record_personal_action(
+    'write_off_loan', jsonb_build_object('loan_id', loan_id), loan.user_id, jsonb_build_object('note', note)
+  );
 end $$;

@@ -61,7 +61,9 @@ begin
     raise exception 'Credit line % is already frozen by an operator. Use ops.unfreeze_credit_line to lift that.', id;
   end if;
   update credit_lines set is_frozen_by_operator = true where credit_lines.id = line.id;
-  perform record_operator_action('freeze_credit_line', jsonb_build_object('id', id, 'note', note));
+  perform record_personal_action(
+    'freeze_credit_line', jsonb_build_object('id', id), line.user_id, jsonb_build_object('note', note)
+  );
 end $$;
 
 create function ops.unfreeze_credit_line(id uuid, note text default null)
@@ -73,5 +75,7 @@ begin
     raise exception 'No operator has frozen credit line %. If it is overdue, have the customer pay the overdue minimum.', id;
   end if;
   update credit_lines set is_frozen_by_operator = false where credit_lines.id = line.id;
-  perform record_operator_action('unfreeze_credit_line', jsonb_build_object('id', id, 'note', note));
+  perform record_personal_action(
+    'unfreeze_credit_line', jsonb_build_object('id', id), line.user_id, jsonb_build_object('note', note)
+  );
 end $$;

@@ -66,9 +66,14 @@ end $$;
 create function ops.reject_application(id uuid, note text) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
 #variable_conflict use_variable
+declare
+  customer_id uuid;
 begin
   perform lock_applicant(id);
   perform assert_not_blank('note', note);
-  update applications as application set status = 'rejected', review_note = note where application.id = id;
-  perform record_operator_action('reject_application', jsonb_build_object('id', id, 'note', note));
+  update applications as application set status = 'rejected', review_note = note where application.id = id
+  returning application.user_id into customer_id;
+  perform record_personal_action(
+    'reject_application', jsonb_build_object('id', id), customer_id, jsonb_build_object('note', note)
+  );
 end $$;

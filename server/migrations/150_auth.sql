@@ -48,8 +48,7 @@ begin
     raise exception 'An account already has that number. Give another, or have its owner delete that account.';
   end if;
   update users set phone = new_phone where id = customer.id;
-  -- The audit log outlives erasure, so it gets only the last digits.
-  perform record_operator_action('change_phone', jsonb_build_object(
-    'user_id', user_id, 'old_phone_ending', right(customer.phone, 4), 'new_phone_ending', right(new_phone, 4)
+  perform record_personal_action('change_phone', jsonb_build_object('user_id', user_id), user_id, jsonb_build_object(
+    'old_phone_ending', right(customer.phone, 4), 'new_phone_ending', right(new_phone, 4)
   ));
 end $$;

@@ -74,9 +74,10 @@ end $$;
 create function ops.reverse_payment(id uuid, note text) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
+  customer_id uuid;
   payment_status repayment_status;
 begin
-  perform 1 from users
+  select users.id into customer_id from users
   where users.id = (select user_id from repayments where repayments.id = reverse_payment.id) for no key update;
   if not found then
     raise exception 'No payment has the id %. Find it by its reference in ops.payments.', id;
@@ -88,5 +89,7 @@ begin
   end if;
 
   update repayments set status = 'reversed' where repayments.id = reverse_payment.id;
-  perform record_operator_action('reverse_payment', jsonb_build_object('id', id, 'note', note));
+  perform record_personal_action(
+    'reverse_payment', jsonb_build_object('id', id), customer_id, jsonb_build_object('note', note)
+  );
 end $$;

@@ -4,6 +4,8 @@ select users.id as user_id, users.full_name, users.phone, users.deleted_at, sum(
 from accounts join users on users.id = accounts.user_id
 where excess <> excess_claimed and users.deleted_at is not null
   and not exists (select from payouts where payouts.user_id = users.id and decided_at is null)
+  -- The stored excess is out of date while a reversal waits for due work.
+  and not exists (select from inbox where inbox.user_id = users.id)
 group by users.id
 having sum(excess - excess_claimed) > 0;
 
@@ -76,12 +78,16 @@ end $$;
 
 create function ops.decline_payout(id uuid, note text) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  payout payouts;
 begin
   if exists (select from owed_to_deleted_customers where user_id = id) then
     raise exception 'Money owed to a deleted customer cannot be declined. Send it, then call ops.record_payout.';
   end if;
-  perform lock_requested_payout(id);
+  payout := lock_requested_payout(id);
   perform assert_not_blank('note', note);
   update payouts set status = 'declined', note = decline_payout.note where payouts.id = decline_payout.id;
-  perform record_operator_action('decline_payout', jsonb_build_object('id', id, 'note', note));
+  perform record_personal_action(
+    'decline_payout', jsonb_build_object('id', id), payout.user_id, jsonb_build_object('note', note)
+  );
 end $$;

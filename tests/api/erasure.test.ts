@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { findDiscrepancies } from "../support/audit.ts";
 import { createVerifiedCustomer, listPhotoFiles, PROFILE } from "../support/customers.ts";
+import { readDatabaseContents } from "../support/database-contents.ts";
 import { openDeposit, PAYOUT_DESTINATION, recordPayout, requestPayout } from "../support/deposits.ts";
 import { createBorrower } from "../support/loans.ts";
 import { PHONE } from "../support/sign-in.ts";
@@ -29,9 +30,7 @@ async function createWorldWithDeletedCustomer() {
 
 /** Searches every table of the product, so that a new copy of a detail cannot escape erasure. */
 async function findStoredDetails(world) {
-  const [{ contents }] = await world.runSql(`
-    select string_agg(query_to_xml(format('table %I.%I', schemaname, tablename), false, false, '')::text, '') as contents
-    from pg_tables where schemaname in ('public', 'ops')`);
+  const contents = JSON.stringify(await readDatabaseContents(world));
   return PERSONAL_DETAILS.filter((detail) => contents.includes(detail));
 }
 

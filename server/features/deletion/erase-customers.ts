@@ -39,5 +39,6 @@ export async function eraseCustomers(tx: Transaction, erasures: OwnedRow[]): Pro
   // The fingerprint of a payout request is an unkeyed hash of its account number.
   await tx.db.deleteFrom("idempotencyKeys").where(isAnyOf("ownerId", userIds)).execute();
   await tx.db.deleteFrom("notifications").where(isErasedCustomer).execute();
+  await tx.db.deleteFrom("personalActionDetails").where(isErasedCustomer).execute();
   await tx.db.deleteFrom("pendingErasures").where(isErasedCustomer).execute();
 }
