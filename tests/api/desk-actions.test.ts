@@ -101,6 +101,13 @@ test.each([
   ).toMatchObject({ status: 400, detail });
 });
 
+test("a second raffle is refused in the SQL's own words", async () => {
+  await runDeskAction(world, "start_raffle");
+  expect((await runDeskAction(world, "start_raffle")).detail).toMatch(
+    /^Another raffle runs during that period/,
+  );
+});
+
 describe("the request guards", () => {
   test.each(["https://other-site.example", "http://localhost:8081", "null"])(
     "refuse a post from the origin %s",

@@ -8,7 +8,7 @@ const NO_ANSWER_MESSAGE = "The server is not answering. Is npm run dev still run
 const toast = document.querySelector("#toast");
 const connectionStatus = document.querySelector("#connection");
 
-/** A refresh leaves alone what the person has typed, opened or been told. */
+/** A refresh preserves edited inputs, expanded rows and result messages. */
 const MORPH_OPTIONS = {
   callbacks: {
     beforeNodeMorphed: (node) => !(node instanceof HTMLOutputElement) && !isEditedInput(node),
@@ -99,7 +99,7 @@ function isSubmitting() {
 
 async function pollPage() {
   if (!document.hidden && !isSubmitting()) await refreshPage();
-  setTimeout(pollPage, REFRESH_INTERVAL_MS);
+  setTimeout(() => void pollPage(), REFRESH_INTERVAL_MS);
 }
 
 document.addEventListener("submit", (event) => {
@@ -118,4 +118,4 @@ document.addEventListener("keydown", (event) => {
   if (event.key === "Enter" && event.target.matches("form:has(.primary) [name=note]")) event.preventDefault();
 });
 
-setTimeout(pollPage, REFRESH_INTERVAL_MS);
+void pollPage();
