@@ -6,6 +6,7 @@ import {
   explainInterestFreeDate,
   explainLinePayoff,
   explainMinimumDue,
+  explainRemainingMinimum,
   explainStatementInterest,
 } from "./explanations.ts";
 import { addPayment, createRevolvingLine, refreshLine } from "./test-fixtures.ts";
@@ -21,6 +22,18 @@ test("a minimum is the carried minimum, the interest and the ₱500 floor", () =
     purchaseMinimum: fromPesos(500),
     isFloor: true,
     minimumDue: fromPesos(1_225),
+  });
+});
+
+test("what remains of a minimum shows the payments made since its statement", () => {
+  const line = createRevolvingLine();
+  addPayment(line, "2027-10-20", fromPesos(500));
+  const { statements, minimumDue } = refreshLine(line, "2027-10-20");
+  expect(explainRemainingMinimum(statements.at(-1).issued, minimumDue)).toMatchObject({
+    minimumDue: fromPesos(1_225),
+    settledSince: fromPesos(500),
+    addedSince: 0,
+    remaining: fromPesos(725),
   });
 });
 

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../i18n/use-format.ts";
 import { Card } from "../../ui/card.tsx";
+import { DueDate } from "../../ui/due-date.tsx";
 import { ExplainedRow } from "../../ui/explained.tsx";
 import { Divider } from "../../ui/layout.tsx";
 import { Row } from "../../ui/row.tsx";
@@ -46,7 +47,11 @@ function UnpaidBill({ line, statement }: { line: CreditLine; statement: Statemen
         value={line.minimumDue}
         explanation={describeMinimumDue(t, statement, line.minimumDue)}
       />
-      <Row label={t("creditLine.dueDate")} value={format.day(statement.dueDate)} />
+      {line.minimumDue > 0 ? (
+        <DueDate day={statement.dueDate} />
+      ) : (
+        <Row label={t("creditLine.dueDate")} value={format.day(statement.dueDate)} />
+      )}
       <Row
         label={t("creditLine.bill.statementBalance")}
         hint={t("creditLine.bill.leftOfStatement", { day: statement.periodEnd })}

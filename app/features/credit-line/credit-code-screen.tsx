@@ -17,7 +17,7 @@ import { Screen } from "../../ui/screen.tsx";
 import { Caption, Heading } from "../../ui/text.tsx";
 import { useAnnouncement } from "../../ui/use-announcement.ts";
 import { CodeCountdown } from "./code-countdown.tsx";
-import { useCreditCode, useTransaction } from "./queries.ts";
+import { usePolledCreditCode, useTransaction } from "./queries.ts";
 import { TransactionDetails } from "./transaction-details.tsx";
 
 const SUCCESS_ILLUSTRATION_HEIGHT = 112;
@@ -28,7 +28,7 @@ export function CreditCodeScreen({ route }: ScreenProps<"CreditCode">): ReactNod
   const { t } = useTranslation();
   return (
     <Screen title={t("creditLine.code.title")}>
-      <Loaded query={useCreditCode(route.params.id)}>
+      <Loaded query={usePolledCreditCode(route.params.id)}>
         {(creditCode) => <CodeState creditCode={creditCode} />}
       </Loaded>
     </Screen>

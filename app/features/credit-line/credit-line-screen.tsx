@@ -1,13 +1,9 @@
-import ReceiptText from "lucide-react-native/icons/receipt-text";
-import ScrollText from "lucide-react-native/icons/scroll-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "../../navigation/params.ts";
-import { ListCard } from "../../ui/card.tsx";
 import { EmptyState } from "../../ui/empty-state.tsx";
 import { EmptyIllustration } from "../../ui/illustrations/states.tsx";
-import { Stack } from "../../ui/layout.tsx";
-import { ListRow } from "../../ui/list-row.tsx";
+import { Divider, Stack } from "../../ui/layout.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
 import { PagedList } from "../../ui/paged-list.tsx";
 import { Screen } from "../../ui/screen.tsx";
@@ -15,6 +11,7 @@ import { Heading } from "../../ui/text.tsx";
 import { BillCard } from "./bill-card.tsx";
 import { CashbackCard } from "./cashback-card.tsx";
 import { LineHero } from "./line-hero.tsx";
+import { LineLinks } from "./line-links.tsx";
 import { LiveCodeNotice } from "./live-code-notice.tsx";
 import { useCreditLine, useTransactions } from "./queries.ts";
 import { RateChangeNotice } from "./rate-change-notice.tsx";
@@ -31,7 +28,12 @@ export function CreditLineScreen({ navigation, route: { params } }: ScreenProps<
           <PagedList
             query={transactionsQuery}
             getKey={(transaction) => transaction.id}
-            renderItem={(transaction) => <TransactionRow transaction={transaction} />}
+            renderItem={(transaction, previous) => (
+              <>
+                {previous && <Divider />}
+                <TransactionRow transaction={transaction} />
+              </>
+            )}
             empty={<EmptyState illustration={EmptyIllustration} message={t("creditLine.line.noPurchases")} />}
             header={
               <>
@@ -41,19 +43,7 @@ export function CreditLineScreen({ navigation, route: { params } }: ScreenProps<
                   <RateChangeNotice line={line} />
                   {(line.status !== "closed" || line.payoff > 0) && <BillCard line={line} />}
                   {line.status !== "closed" && <CashbackCard line={line} />}
-                  <ListCard>
-                    <ListRow
-                      icon={ReceiptText}
-                      title={t("creditLine.statements.title")}
-                      onPress={() => navigation.navigate("Statements", params)}
-                    />
-                    <ListRow
-                      icon={ScrollText}
-                      title={t("creditLine.terms.title")}
-                      subtitle={line.issuer.name}
-                      onPress={() => navigation.navigate("CreditTerms", params)}
-                    />
-                  </ListCard>
+                  <LineLinks params={params} canBuy={line.status === "active"} />
                 </Stack>
                 <Heading>{t("creditLine.purchases")}</Heading>
               </>

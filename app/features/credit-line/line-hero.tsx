@@ -27,8 +27,16 @@ export function LineHero({ line, onUseCredit }: LineHeroProps): ReactNode {
   if (line.freezeReason === "operator") return <FrozenByIssuerHero line={line} />;
   return (
     <HeroCard>
-      <UsedAmount line={line} />
-      <AvailableProgress line={line} />
+      <HeroAmount
+        label={t("creditLine.line.available")}
+        amount={line.available}
+        chip={<StatusChip status="active" />}
+      />
+      <Progress
+        value={line.available}
+        max={line.limit}
+        label={t("creditLine.line.limitAndUsed", { limit: line.limit, used: line.used })}
+      />
       <Button icon={QrCode} label={t("creditLine.use.title")} requiresConnection onPress={onUseCredit} />
     </HeroCard>
   );

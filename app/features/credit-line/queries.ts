@@ -7,11 +7,13 @@ import type {
 } from "@lending/core/api/credit-line.ts";
 import { SECOND_MS } from "@lending/core/day.ts";
 import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
-import { setCachedResponse } from "../../api/query-client.ts";
+import { useEffect } from "react";
+import { invalidateResources, setCachedResponse } from "../../api/query-client.ts";
 import { type ApiMutation, useApiMutation } from "../../api/use-api-mutation.ts";
 import { useApiPages, useApiQuery } from "../../api/use-api-query.ts";
+import { useSession } from "../../runtime/contexts.ts";
 
-const CODE_POLL_INTERVAL_MS = 10 * SECOND_MS;
+const CODE_POLL_INTERVAL_MS = 5 * SECOND_MS;
 
 export function useCreditLine(creditLineId: string | undefined): UseQueryResult<CreditLine> {
   return useApiQuery("GET /credit-line", { query: { creditLineId } });
@@ -41,13 +43,23 @@ export function useStatement(id: string): UseQueryResult<StatementDetail> {
   return useApiQuery("GET /credit-line/statements/:id", { params: { id } });
 }
 
-/** Polls while the code is unused, because a network may block the socket that reports the sale. */
 export function useCreditCode(id: string): UseQueryResult<CreditCode> {
-  return useApiQuery(
+  return useApiQuery("GET /credit-line/codes/:id", { params: { id } });
+}
+
+/** Polls an unused code and refreshes the balances after its sale, because a network may block the socket. */
+export function usePolledCreditCode(id: string): UseQueryResult<CreditCode> {
+  const { queryClient } = useSession();
+  const codeQuery = useApiQuery(
     "GET /credit-line/codes/:id",
     { params: { id } },
     { refetchInterval: ({ state }) => state.data?.status === "issued" && CODE_POLL_INTERVAL_MS },
   );
+  const isUsed = codeQuery.data?.status === "used";
+  useEffect(() => {
+    if (isUsed) void invalidateResources(queryClient, ["credit-line", "home", "activity"]);
+  }, [isUsed, queryClient]);
+  return codeQuery;
 }
 
 export function useCreateCreditCode(): ApiMutation<"POST /credit-line/codes"> {

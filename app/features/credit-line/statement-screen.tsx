@@ -52,7 +52,7 @@ function StatementOverview({ statement }: { statement: StatementDetail }): React
           chip={<StatementChip statement={statement} />}
         />
         <Text variant="caption">{describeSettlement(t, statement)}</Text>
-        {statement.unpaid > 0 && <PayButton creditLineId={statement.creditLineId} />}
+        {statement.status !== "paid" && <PayButton creditLineId={statement.creditLineId} />}
       </HeroCard>
       <Card>
         <ExplainedRow

@@ -11,6 +11,8 @@ export const creditLine = {
   period: "{{firstDay, day}} to {{lastDay, day}}",
   purchases: "Purchases",
   line: {
+    available: "Available to spend",
+    limitAndUsed: "Limit {{limit, limit}} · {{used, money}} used",
     used: "Credit used",
     overdueMinimum: "Overdue minimum",
     frozenOverdue:
@@ -23,6 +25,7 @@ export const creditLine = {
     applyAgain: "Apply again",
     rateChange:
       "On {{day, day}}, your monthly interest changes from {{oldRate, percent}} to {{newRate, percent}}.",
+    findStore: "Find a partner store",
     noPurchases: "What you buy with credit will appear here.",
   },
   bill: {
@@ -106,22 +109,15 @@ export const creditLine = {
   terms: {
     title: "Terms and issuer",
     limit: "Credit limit",
-    interestFree: "Interest-free",
-    upToDays: "Up to {{dayCount}} days",
-    monthlyRate: "Monthly interest",
-    monthlyRateHint: "Only after the free days",
     statementDay: "Statement day",
-    statementDayHint: "Due one month later",
-    cashbackHint: "Up to {{cap, limit}} a month",
-    fees: "Fees",
-    feesHint: "No annual or late fee",
-    none: "None",
+    statementDayMeaning: "A statement closes on this day of each month, and is due one month later.",
   },
   close: {
     action: "Close credit line",
     title: "Close your credit line?",
     message:
       "Closing is free, and cancels any unused code. To buy with credit again, you'll need to apply again.",
+    payFirst: "There's still something to pay",
     confirm: "Yes, close it",
   },
   explain: {
@@ -144,8 +140,8 @@ export const creditLine = {
       summary:
         "A purchase still unpaid after its interest-free date costs {{rate, percent}} a month, counted day by day.",
       accrual: "Interest, {{firstDay, day}} to {{lastDay, day}}",
-      formula_one: "{{principal, money}} × {{rate, percent}} ÷ {{daysPerMonth}} × {{count}} day",
-      formula_other: "{{principal, money}} × {{rate, percent}} ÷ {{daysPerMonth}} × {{count}} days",
+      formula_one: "{{principal, money}} × {{rate, percent}} ÷ {{daysPerMonth}} ×\u00a0{{count}}\u00a0day",
+      formula_other: "{{principal, money}} × {{rate, percent}} ÷ {{daysPerMonth}} ×\u00a0{{count}}\u00a0days",
       lifted: "Billed here, then removed when your payment was confirmed",
       added: "Not billed here, but added when a payment was reversed",
       footnote: "We never charge for the free days, and never charge interest on interest.",

@@ -14,6 +14,8 @@ export const creditLine: Translation<typeof english> = {
   period: "{{firstDay, day}} hanggang {{lastDay, day}}",
   purchases: "Mga binili",
   line: {
+    available: "Puwedeng gastusin",
+    limitAndUsed: "Limit na {{limit, limit}} · {{used, money}} ang nagamit",
     used: "Nagamit na credit",
     overdueMinimum: "Overdue na minimum",
     frozenOverdue:
@@ -27,6 +29,7 @@ export const creditLine: Translation<typeof english> = {
     applyAgain: "Mag-apply ulit",
     rateChange:
       "Simula {{day, day}}, magiging {{newRate, percent}} ang buwanang interes mo mula sa {{oldRate, percent}}.",
+    findStore: "Maghanap ng partner store",
     noPurchases: "Dito lalabas ang mga binili mo gamit ang credit.",
   },
   bill: {
@@ -111,22 +114,16 @@ export const creditLine: Translation<typeof english> = {
   terms: {
     title: "Mga kondisyon at issuer",
     limit: "Credit limit",
-    interestFree: "Walang interes",
-    upToDays: "Hanggang {{dayCount, linked}} araw",
-    monthlyRate: "Buwanang interes",
-    monthlyRateHint: "Paglampas lang ng libreng araw",
     statementDay: "Araw ng statement",
-    statementDayHint: "Due makalipas ang isang buwan",
-    cashbackHint: "Hanggang {{cap, limit}} kada buwan",
-    fees: "Mga fee",
-    feesHint: "Walang annual o late fee",
-    none: "Wala",
+    statementDayMeaning:
+      "Nagsasara ang statement sa araw na ito ng bawat buwan, at due makalipas ang isang buwan.",
   },
   close: {
     action: "Isara ang credit line",
     title: "Isasara ang credit line mo?",
     message:
       "Libre ang pagsasara, at makakansela ang code na hindi pa nagagamit. Kailangan mong mag-apply ulit para makabili gamit ang credit.",
+    payFirst: "May babayaran ka pa",
     confirm: "Oo, isara na",
   },
   explain: {
@@ -149,7 +146,8 @@ export const creditLine: Translation<typeof english> = {
       summary:
         "Ang biniling hindi pa bayad paglampas ng mga libreng araw ay may {{rate, percent}} kada buwan, na kinukuwenta araw-araw.",
       accrual: "Interes, {{firstDay, day}} hanggang {{lastDay, day}}",
-      formula: "{{principal, money}} × {{rate, percent}} ÷ {{daysPerMonth}} × {{count, linked}} araw",
+      formula:
+        "{{principal, money}} × {{rate, percent}} ÷ {{daysPerMonth}} ×\u00a0{{count, linked}}\u00a0araw",
       lifted: "Siningil dito, pero inalis nang makumpirma ang bayad mo",
       added: "Hindi siningil dito, pero idinagdag nang may bayad na binawi",
       footnote: "Hindi namin sinisingil ang mga libreng araw, at walang interes sa interes.",

@@ -30,7 +30,14 @@ function DepositBody({ deposit, payout }: { deposit: TimeDeposit; payout: Payout
   if (status === "discarded") return <DiscardedDeposit />;
   if (status === "withdrawn") return <WithdrawnDeposit deposit={deposit} payout={payout} />;
   if (!openedAt || !maturesAt) return <UnfundedDeposit deposit={deposit} />;
-  return <HeldDeposit deposit={{ ...deposit, openedAt, maturesAt }} payout={payout} />;
+  // A new withdrawal request resets the scroll position, so that its notice at the top is in view.
+  return (
+    <HeldDeposit
+      key={deposit.withdrawalRequestedOn}
+      deposit={{ ...deposit, openedAt, maturesAt }}
+      payout={payout}
+    />
+  );
 }
 
 function DiscardedDeposit(): ReactNode {

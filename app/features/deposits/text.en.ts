@@ -95,7 +95,7 @@ export const deposits = {
     title: "Your net interest",
     summary:
       "Your deposit earns {{annualRate, percent}} a year, counted by the day. The bank sends {{taxRate, percent}} of that to the government as tax. The rest is yours.",
-    formula_one: "{{principal, money}} × {{annualRate, percent}} × {{count}} day ÷ {{daysPerYear}}",
-    formula_other: "{{principal, money}} × {{annualRate, percent}} × {{count}} days ÷ {{daysPerYear}}",
+    formula_one: "{{principal, money}} × {{annualRate, percent}} × {{count}} day ÷\u00a0{{daysPerYear}}",
+    formula_other: "{{principal, money}} × {{annualRate, percent}} × {{count}} days ÷\u00a0{{daysPerYear}}",
   },
 } as const;

@@ -93,6 +93,6 @@ export const deposits: Translation<typeof english> = {
     title: "Ang netong interes mo",
     summary:
       "Kumikita ang deposito mo ng {{annualRate, percent}} kada taon, na binibilang kada araw. Ipinapasa ng bangko sa gobyerno ang {{taxRate, percent}} nito bilang buwis. Sa iyo ang natitira.",
-    formula: "{{principal, money}} × {{annualRate, percent}} × {{count, linked}} araw ÷ {{daysPerYear}}",
+    formula: "{{principal, money}} × {{annualRate, percent}} × {{count, linked}} araw ÷\u00a0{{daysPerYear}}",
   },
 };
