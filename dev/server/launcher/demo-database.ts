@@ -1,3 +1,4 @@
+import { inspect } from "node:util";
 import type { Config } from "@lending/server/config.ts";
 import { claimDatabase } from "@lending/server/db/database-usage.ts";
 import { connectDatabase, type Database } from "@lending/server/db/database.ts";
@@ -58,6 +59,9 @@ async function runSeeding(config: Config, seedData: SeedFunction): Promise<void>
   try {
     await seedData(server);
     await server.devDb.insertInto("dev.demo").values({ seededAt: new Date() }).execute();
+  } catch (error) {
+    // The entry point prints only the message, and this error needs its stack trace.
+    throw new Error(`Seeding the demo failed: ${inspect(error)}`);
   } finally {
     await server.http.close();
   }
