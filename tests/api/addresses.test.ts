@@ -34,11 +34,10 @@ test("Manila is listed by its 14 districts", async () => {
   });
 });
 
-test("a list can be cached, and so carries no server time", async () => {
+test("a list carries the server time, without which the app treats a response as a captive portal's", async () => {
   const world = await createTestWorld();
   const { headers } = await world.api.send("GET", "/addresses/regions");
-  expect(headers.get("cache-control")).toBe("public, max-age=604800");
-  expect(headers.has("x-server-time")).toBe(false);
+  expect(headers.has("x-server-time")).toBe(true);
 });
 
 test("an unknown city is a 404", async () => {
