@@ -2,7 +2,6 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
 import type { AccountParams } from "../features/account/routes.ts";
-import type { ActivityParams } from "../features/activity/routes.ts";
 import type { ApplicationsParams } from "../features/applications/routes.ts";
 import type { AuthParams } from "../features/auth/routes.ts";
 import type { CreditLineParams } from "../features/credit-line/routes.ts";
@@ -20,7 +19,6 @@ export type TabParams = Record<"Home" | "Products" | "Activity" | "Account", und
 
 /** Every route of the stack and its params, which each feature declares in its routes.ts. */
 export type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AccountParams &
-  ActivityParams &
   ApplicationsParams &
   AuthParams &
   CreditLineParams &

@@ -1,5 +1,4 @@
 import { accountScreens } from "../features/account/routes.ts";
-import { activityScreens } from "../features/activity/routes.ts";
 import { applicationsScreens } from "../features/applications/routes.ts";
 import type { AuthParams } from "../features/auth/routes.ts";
 import { creditLineScreens } from "../features/credit-line/routes.ts";
@@ -18,7 +17,6 @@ import { Tabs } from "./tabs.tsx";
 export const signedInScreens: Screens<Omit<StackParams, keyof AuthParams>> = {
   Tabs,
   ...accountScreens,
-  ...activityScreens,
   ...applicationsScreens,
   ...creditLineScreens,
   ...depositsScreens,

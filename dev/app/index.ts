@@ -4,7 +4,7 @@ import { registerRootComponent } from "expo";
 import { createElement } from "react";
 import { browserDevice } from "./browser-device.ts";
 import { blockRequestsWhileOffline } from "./connectivity.ts";
-import { tapNotification } from "./notifications.ts";
+import { tapNotification, tapNotificationBeforeLaunch } from "./notifications.ts";
 import { PhoneFrame } from "./phone-frame.tsx";
 import { getState, setSettings } from "./phone-state.ts";
 
@@ -15,7 +15,7 @@ if (!apiUrl) throw new Error("Expected the server's URL in EXPO_PUBLIC_API_URL o
 blockRequestsWhileOffline(apiUrl);
 
 // For browser tests, and for the console at phone width, where the panel is hidden.
-Object.assign(window, { devPhone: { getState, setSettings, tapNotification } });
+Object.assign(window, { devPhone: { getState, setSettings, tapNotification, tapNotificationBeforeLaunch } });
 
 registerRootComponent(() =>
   createElement(PhoneFrame, { apiUrl }, createElement(App, { device: browserDevice, apiUrl })),

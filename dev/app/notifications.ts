@@ -2,6 +2,7 @@ import type { Notifications, PermissionStatus } from "@lending/app/device.ts";
 import { getState, setState } from "./phone-state.ts";
 
 const PERMISSION_KEY = "device:notification-permission";
+const LAUNCH_LINK_KEY = "device:launch-link";
 
 const tapListeners = new Set<(link: string) => void>();
 
@@ -24,16 +25,29 @@ export const notifications: Notifications = {
   replaceReminders: async (reminders) => setState({ reminders }),
   clearNotifications: async () => setState({ notifications: [], reminders: [] }),
   subscribeToTaps: (listener) => {
+    const launchLink = sessionStorage.getItem(LAUNCH_LINK_KEY);
+    sessionStorage.removeItem(LAUNCH_LINK_KEY);
+    if (launchLink !== null) listener(launchLink);
     tapListeners.add(listener);
     return () => tapListeners.delete(listener);
   },
 };
 
-/** `id` may also name a reminder that has not fired yet. */
 export function tapNotification(id: string): void {
+  const link = takeLink(id);
+  for (const listener of tapListeners) listener(link);
+}
+
+/** Simulates a tap while the app is not running: the next start of the app receives it. */
+export function tapNotificationBeforeLaunch(id: string): void {
+  sessionStorage.setItem(LAUNCH_LINK_KEY, takeLink(id));
+}
+
+/** Dismisses the notification `id` and returns its link. `id` may also name a reminder that has not fired yet. */
+function takeLink(id: string): string {
   const state = getState();
   const tapped = [...state.notifications, ...state.reminders].find((candidate) => candidate.id === id);
   if (!tapped) throw new Error(`No notification or reminder has the id ${id}`);
   setState({ notifications: state.notifications.filter((notification) => notification !== tapped) });
-  for (const listener of tapListeners) listener(tapped.link);
+  return tapped.link;
 }

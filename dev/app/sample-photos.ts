@@ -11,6 +11,7 @@ const PORTRAIT = `
 
 const ID_CARD = `
   <rect width="960" height="960" fill="#555A6E"/>
+  <g transform="translate(-144 -144) scale(1.3)">
   <rect x="170" y="284" width="620" height="392" rx="28" fill="#F6F4EF"/>
   <path d="M170 364v-52a28 28 0 0 1 28-28h564a28 28 0 0 1 28 28v52z" fill="#1A2466"/>
   <text x="202" y="336" font-size="32" font-weight="700" fill="#FFFFFF">SAMPLE ID · NOT VALID</text>
@@ -22,6 +23,7 @@ const ID_CARD = `
   <g font-size="30" font-weight="700" fill="#171B2E">
     <text x="424" y="460">Juan Halimbawa</text><text x="424" y="544">Office of Examples</text>
     <text x="424" y="628">0000-0000-0000</text>
+  </g>
   </g>`;
 
 const SELFIE = `

@@ -1,5 +1,6 @@
 import type { Screens } from "../../navigation/params.ts";
-import { PlaceholderScreen } from "../../navigation/placeholder-screen.tsx";
+import { FeedScreen } from "./feed-screen.tsx";
+import { SettingsScreen } from "./settings-screen.tsx";
 
 export type NotificationsParams = {
   Notifications: undefined;
@@ -7,6 +8,6 @@ export type NotificationsParams = {
 };
 
 export const notificationsScreens: Screens<NotificationsParams> = {
-  Notifications: PlaceholderScreen,
-  NotificationSettings: PlaceholderScreen,
+  Notifications: FeedScreen,
+  NotificationSettings: SettingsScreen,
 };

@@ -1,10 +1,14 @@
 import type { Screens } from "../../navigation/params.ts";
-import { PlaceholderScreen } from "../../navigation/placeholder-screen.tsx";
+import { EntriesScreen } from "./entries-screen.tsx";
+import { RaffleScreen } from "./raffle-screen.tsx";
 
 export type RaffleParams = {
-  Raffle: undefined;
+  /** Without `id`, the latest raffle. */
+  Raffle: { id: string } | undefined;
+  RaffleEntries: { id: string };
 };
 
 export const raffleScreens: Screens<RaffleParams> = {
-  Raffle: PlaceholderScreen,
+  Raffle: RaffleScreen,
+  RaffleEntries: EntriesScreen,
 };
