@@ -9,7 +9,7 @@ const COMMANDS = new Map([
   ["reset", runReset],
 ]);
 
-const [commandName = ""] = process.argv.slice(2);
+const [commandName = "server"] = process.argv.slice(2);
 const runCommand =
   COMMANDS.get(commandName) ?? exitWithError(`Expected one of: ${[...COMMANDS.keys()].join(", ")}`);
 

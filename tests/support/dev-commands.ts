@@ -31,7 +31,7 @@ export async function createDevSandbox() {
     },
 
     startServer: async () => {
-      const server = await startServerProcess(DEV_MAIN, environment, ["server"]);
+      const server = await startServerProcess(DEV_MAIN, environment);
       cleanup.defer(() => server.stop());
       return server;
     },
