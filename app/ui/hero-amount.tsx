@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Split, Stack } from "./layout.tsx";
 import { Money } from "./money.tsx";
 import { Caption } from "./text.tsx";
+import { useTheme } from "./theme.tsx";
 
 interface HeroAmountProps {
   label: string;
@@ -12,13 +13,15 @@ interface HeroAmountProps {
 
 /** A screen's main amount, under its label and status. */
 export function HeroAmount({ label, amount, chip }: HeroAmountProps): ReactNode {
+  const { isStacked } = useTheme();
   return (
     <Stack gap="xs">
       <Split>
         <Caption>{label}</Caption>
-        {chip}
+        {!isStacked && chip}
       </Split>
       <Money variant="figure" amount={amount} />
+      {isStacked && chip}
     </Stack>
   );
 }

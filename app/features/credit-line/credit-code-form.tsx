@@ -87,12 +87,16 @@ function PurchasePreview({ line, amount }: { line: CreditLine; amount: Centavos 
   const cashback = isAllowed ? computeCashback(amount, line.cashbackRate, line.cashbackThisMonth) : ZERO;
   return (
     <Card>
-      <ExplainedRow
-        label={t("creditLine.interestFreeUntil")}
-        hint={t("creditLine.use.rateAfterwards", { rate: line.nextRate?.monthlyRate ?? line.monthlyRate })}
-        value={format.day(getInterestFreeUntil(today, line.statementDay))}
-        explanation={describeInterestFreeDate(t, today, line.statementDay)}
-      />
+      <Stack gap="xs">
+        <ExplainedRow
+          label={t("creditLine.interestFreeUntil")}
+          value={format.day(getInterestFreeUntil(today, line.statementDay))}
+          explanation={describeInterestFreeDate(t, today, line.statementDay)}
+        />
+        <Caption>
+          {t("creditLine.use.rateAfterwards", { rate: line.nextRate?.monthlyRate ?? line.monthlyRate })}
+        </Caption>
+      </Stack>
       {cashback > 0 && <Row label={t("creditLine.cashback")} value={<Money isGain amount={cashback} />} />}
     </Card>
   );

@@ -45,7 +45,7 @@ export const creditLine = {
     title: "Use credit",
     amount: "How much will you spend?",
     zeroAmount: "Enter an amount above zero.",
-    rateAfterwards: "Then {{rate, percent}} a month",
+    rateAfterwards: "Then {{rate, percent}} a month on what's unpaid",
     howItWorks:
       "You'll get a code to show at a partner store. If the price is lower, you're charged only the price. A new code cancels your last one.",
     getCode: "Get code",
@@ -75,9 +75,9 @@ export const creditLine = {
   transaction: {
     title: "Purchase",
     dates: "{{day, day}}\nInterest-free until {{interestFreeUntil, day}}",
-    postedAt: "{{day, longDay}} · {{postedAt, time}}",
+    postedAt: "{{day, day}} · {{postedAt, time}}",
     refunded: "Refunded",
-    partlyRefunded: "Part refunded",
+    partlyRefunded: "Partly refunded",
     refundTitle: "The store refunded {{amount, money}}",
     refundMessage:
       "The refund, less the cashback it had earned, lowers what you owe. Anything left over appears on Home as money owed to you.",
@@ -92,7 +92,7 @@ export const creditLine = {
     totalOn: "Total on {{day, day}}",
     minimumPaid: "Minimum paid",
     paidInFull: "Nothing is left to pay on this statement.",
-    carriedOver: "{{unpaid, money}} was carried over to your next statement.",
+    carriedOver: "The unpaid {{unpaid, money}} was carried over to your next statement.",
     overdue: "{{unpaidMinimum, money}} of the minimum is still unpaid. It was due {{dueDate, day}}.",
     open: "Pay at least {{unpaidMinimum, money}} by {{dueDate, day}}. Pay {{unpaid, money}} by then, and its new purchases cost no interest.",
     openMinimumPaid:
@@ -155,8 +155,7 @@ export const creditLine = {
     },
     interestFree: {
       title: "Your interest-free days",
-      summary:
-        "Pay for this purchase by {{day, day}}, the due date of its statement, and it costs no interest.",
+      summary: "This purchase costs no interest if you pay its statement in full by {{day, day}}.",
       toStatement: "Until the statement",
       toPay: "Time to pay it",
       total: "Interest-free",

@@ -49,7 +49,7 @@ export const creditLine: Translation<typeof english> = {
     title: "Gamitin ang credit",
     amount: "Magkano ang gagastusin mo?",
     zeroAmount: "Maglagay ng halagang higit sa zero.",
-    rateAfterwards: "Pagkatapos, {{rate, percent}} kada buwan",
+    rateAfterwards: "Pagkatapos, {{rate, percent}} kada buwan sa hindi pa bayad",
     howItWorks:
       "Bibigyan ka ng code na ipapakita sa partner store. Kung mas mababa ang presyo, iyon lang ang sisingilin. Kinakansela ng bagong code ang nauna.",
     getCode: "Kumuha ng code",
@@ -80,12 +80,12 @@ export const creditLine: Translation<typeof english> = {
   transaction: {
     title: "Binili",
     dates: "{{day, day}}\nWalang interes hanggang {{interestFreeUntil, day}}",
-    postedAt: "{{day, longDay}} · {{postedAt, time}}",
+    postedAt: "{{day, day}} · {{postedAt, time}}",
     refunded: "Na-refund",
     partlyRefunded: "May na-refund",
     refundTitle: "Nag-refund ang tindahan ng {{amount, money}}",
     refundMessage:
-      "Ibinabawas sa utang mo ang refund, maliban sa cashback na kinita nito. Kung may sobra, lalabas ito sa Home bilang perang ibabalik sa iyo.",
+      "Ibinabawas sa utang mo ang refund, bawas ang cashback na kinita nito. Kung may sobra, lalabas ito sa Home bilang perang ibabalik sa iyo.",
     howToReturn: "May isasauli ka? Humingi ng refund sa tindahan at kusa itong lalabas dito.",
   },
   statements: {
@@ -97,7 +97,7 @@ export const creditLine: Translation<typeof english> = {
     totalOn: "Kabuuan noong {{day, day}}",
     minimumPaid: "Bayad ang minimum",
     paidInFull: "Wala ka nang babayaran sa statement na ito.",
-    carriedOver: "Inilipat sa susunod mong statement ang {{unpaid, money}}.",
+    carriedOver: "Inilipat sa susunod mong statement ang natitirang {{unpaid, money}}.",
     overdue: "May {{unpaidMinimum, money}} pang hindi bayad sa minimum. Due ito noong {{dueDate, day}}.",
     open: "Magbayad ng kahit {{unpaidMinimum, money}} hanggang {{dueDate, day}}. Kung {{unpaid, money}} ang ibabayad mo, walang interes ang mga bagong binili rito.",
     openMinimumPaid:
@@ -163,7 +163,7 @@ export const creditLine: Translation<typeof english> = {
     interestFree: {
       title: "Mga araw na walang interes",
       summary:
-        "Bayaran ang biniling ito hanggang {{day, day}}, ang due date ng statement nito, at wala itong interes.",
+        "Walang interes ang biniling ito kung buo mong babayaran ang statement nito hanggang {{day, day}}.",
       toStatement: "Hanggang sa statement",
       toPay: "Palugit sa pagbabayad",
       total: "Walang interes",

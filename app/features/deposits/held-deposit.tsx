@@ -1,5 +1,5 @@
 import type { Payout } from "@lending/core/api/payouts.ts";
-import { countDaysBetween } from "@lending/core/day.ts";
+import { countDaysBetween, getEarlierDay } from "@lending/core/day.ts";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,7 +11,7 @@ import { PdfRow } from "../../ui/pdf-row.tsx";
 import { Progress } from "../../ui/progress.tsx";
 import { ScreenBody } from "../../ui/screen-body.tsx";
 import { StatusChip } from "../../ui/status-chip.tsx";
-import { Text } from "../../ui/text.tsx";
+import { Caption, Text } from "../../ui/text.tsx";
 import { Certificate, type FundedDeposit } from "./certificate.tsx";
 import { DepositConditions } from "./deposit-conditions.tsx";
 import { InterestCard } from "./interest-card.tsx";
@@ -26,21 +26,15 @@ interface HeldDepositProps {
 export function HeldDeposit({ deposit, payout }: HeldDepositProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, status, total, issuer, earlyWithdrawalRate } = deposit;
+  const { id, status, issuer, earlyWithdrawalRate } = deposit;
   const canWithdraw = deposit.withdrawalRequestedOn === null;
-  const withdrawButton = (
-    <Button
-      label={t("deposits.withdraw", { amount: total })}
-      requiresConnection
-      onPress={() => navigation.navigate("PayoutForm", { depositId: id })}
-    />
-  );
   return (
-    <ScreenBody footer={canWithdraw && status === "matured" && withdrawButton}>
+    <ScreenBody>
       <Stack>
         {payout && <PayoutNotice payout={payout} />}
+        {status === "matured" && <MaturedCard deposit={deposit} canWithdraw={canWithdraw} />}
         <Certificate deposit={deposit} />
-        <MaturityProgress deposit={deposit} />
+        {status === "active" && <MaturityProgress deposit={deposit} />}
         <InterestCard interest={deposit} totalLabel={t("deposits.totalAtMaturity")} />
         <ListCard>
           <PdfRow
@@ -65,29 +59,42 @@ export function HeldDeposit({ deposit, payout }: HeldDepositProps): ReactNode {
 
 function MaturityProgress({ deposit }: { deposit: FundedDeposit }): ReactNode {
   const { t } = useTranslation();
-  const { status, openedAt, maturesAt, dayCount } = deposit;
-  const elapsedDays = countDaysBetween(openedAt, useToday());
-  const remainingDays = dayCount - elapsedDays;
-  const hasMatured = remainingDays <= 0;
+  const { openedAt, maturesAt, dayCount } = deposit;
+  // Offline, a cached deposit can still be active after `maturesAt`.
+  const elapsedDays = countDaysBetween(openedAt, getEarlierDay(useToday(), maturesAt));
   return (
     <Card>
       <Split>
-        <Text variant="strong">
-          {hasMatured
-            ? t("deposits.progress.ready")
-            : t("deposits.progress.daysLeft", { count: remainingDays })}
-        </Text>
-        <StatusChip status={status} />
+        <Text variant="strong">{t("deposits.progress.daysLeft", { count: dayCount - elapsedDays })}</Text>
+        <StatusChip status="active" />
       </Split>
       <Progress
         value={elapsedDays}
         max={dayCount}
-        label={
-          hasMatured
-            ? t("deposits.progress.stoppedEarning", { day: maturesAt })
-            : t("deposits.progress.elapsed", { elapsedDays, dayCount })
-        }
+        label={t("deposits.progress.elapsed", { elapsedDays, dayCount })}
       />
+    </Card>
+  );
+}
+
+function MaturedCard({ deposit, canWithdraw }: { deposit: FundedDeposit; canWithdraw: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, total, netInterest, maturesAt } = deposit;
+  return (
+    <Card>
+      <Split>
+        <Text variant="strong">{t("deposits.matured.title")}</Text>
+        <StatusChip status="matured" />
+      </Split>
+      <Caption>{t("deposits.matured.message", { netInterest, maturesAt })}</Caption>
+      {canWithdraw && (
+        <Button
+          label={t("deposits.withdraw", { amount: total })}
+          requiresConnection
+          onPress={() => navigation.navigate("PayoutForm", { depositId: id })}
+        />
+      )}
     </Card>
   );
 }

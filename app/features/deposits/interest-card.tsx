@@ -15,7 +15,7 @@ interface InterestCardProps {
 /** The sum that leads from the gross interest to what the customer receives. */
 export function InterestCard({ interest, totalLabel }: InterestCardProps): ReactNode {
   const { t } = useTranslation();
-  const { principal, annualRate, dayCount, grossInterest, tax, netInterest, total } = interest;
+  const { principal, annualRate, dayCount, grossInterest, tax, total } = interest;
   return (
     <Card>
       <Row

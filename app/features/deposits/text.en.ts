@@ -64,8 +64,10 @@ export const deposits = {
     daysLeft_one: "{{count}} day to go",
     daysLeft_other: "{{count}} days to go",
     elapsed: "{{elapsedDays}} of {{dayCount}} days done",
-    ready: "Your term is complete",
-    stoppedEarning: "It stopped earning on {{day, day}}.",
+  },
+  matured: {
+    title: "Your term is complete",
+    message: "You earned {{netInterest, money}} after tax. It stopped earning on {{maturesAt, day}}.",
   },
   early: {
     title: "Withdraw early",

@@ -62,8 +62,11 @@ export const deposits: Translation<typeof english> = {
   progress: {
     daysLeft: "{{count, linked}} araw na lang",
     elapsed: "Tapos na ang {{elapsedDays}} sa {{dayCount, linked}} araw",
-    ready: "Tapos na ang termino",
-    stoppedEarning: "Huminto ang kita nito noong {{day, day}}.",
+  },
+  matured: {
+    title: "Tapos na ang termino",
+    message:
+      "Kumita ka ng {{netInterest, money}}, bawas na ang buwis. Huminto ang kita nito noong {{maturesAt, day}}.",
   },
   early: {
     title: "Mag-withdraw nang maaga",
