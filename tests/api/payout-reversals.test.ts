@@ -62,6 +62,27 @@ test("a reversed excess cannot be requested before due work has run", async () =
   await expect(requestPayout(luz)).rejects.toThrow("nothing_owed");
 });
 
+test("an overpaid payout is deducted from a request made before due work has run", async () => {
+  const { world, luz, deposit } = await createCustomerWith(overfundDeposit);
+  await recordPayout(world, await requestPayout(luz));
+  await overfundDeposit(world, luz, { principal: 25_000_00 });
+  await world.server.scheduler.stop();
+  await reversePayment(world, deposit.duplicate);
+  expect((await requestPayout(luz)).amount).toBe(15_000_00);
+});
+
+test("a deleted customer's reversed payment cannot be paid out before due work has run", async () => {
+  const world = await createTestWorld();
+  const luz = await createVerifiedCustomer(world);
+  const repayment = await luz.api.post("/repayments", toFundingRequest(await createDeposit(luz)));
+  await luz.api.post(`/repayments/${repayment.id}/cancel`);
+  await luz.api.delete("/me");
+  await reportOutcome(world, repayment, "succeeded");
+  await world.server.scheduler.stop();
+  await reversePayment(world, repayment);
+  await expect(recordPayout(world, { id: luz.id })).rejects.toThrow("No payout has the id");
+});
+
 test("reversed funding cannot be withdrawn before due work has run", async () => {
   const { world, luz, deposit } = await createCustomerWith(openDeposit);
   await world.server.scheduler.stop();

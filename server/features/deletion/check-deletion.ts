@@ -4,19 +4,14 @@ import type { AccountKind } from "../../db/schema.generated.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { loadMoneyOwed } from "../ledger/money-owed.ts";
 import type { AccountState } from "../ledger/product.ts";
-import { refreshAccounts } from "../ledger/refresh-accounts.ts";
+import { refreshCustomerAccounts } from "../ledger/refresh-accounts.ts";
 
 /** The customer must be locked. Money in transit is reported first, because its outcome changes the balances. */
 export async function checkDeletion(tx: Transaction, userId: string): Promise<DeletionRefusal | undefined> {
   if (await hasPendingPayment(tx, userId)) return { code: "deletion_payment_pending" };
   if (await hasPendingPayout(tx, userId)) return { code: "deletion_payout_pending" };
 
-  const accountKeys = await tx.db
-    .selectFrom("accounts")
-    .select(["id", "userId"])
-    .where("userId", "=", userId)
-    .execute();
-  const states = await refreshAccounts(tx, accountKeys);
+  const states = await refreshCustomerAccounts(tx, userId);
   // The payoff, unlike the balance, includes interest that has accrued and is not yet charged.
   const balances = [
     { code: "deletion_loan_balance", amount: sumPositions(states, "loan", "payoff") },

@@ -3,10 +3,7 @@ import { type Centavos, getMaxAmount, subtractAmounts, sumAmounts, ZERO } from "
 import type { Database } from "../../db/database.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { RefusalError } from "../../refusal-error.ts";
-import type { AccountRow } from "./product.ts";
-import { refreshAccounts } from "./refresh-accounts.ts";
-
-type UnclaimedAccount = Pick<AccountRow, "id" | "userId" | "excess" | "excessClaimed">;
+import { refreshAccounts, refreshCustomerAccounts } from "./refresh-accounts.ts";
 
 /** A negative amount, left by a reversal after a payout, is set off against the others. */
 export function sumMoneyOwed(unclaimedAmounts: Centavos[]): Centavos {
@@ -15,14 +12,18 @@ export function sumMoneyOwed(unclaimedAmounts: Centavos[]): Centavos {
 
 /** What is owed to the customer and is in no payout yet, by their stored positions. */
 export async function loadMoneyOwed(db: Database, userId: string): Promise<Centavos> {
-  const accounts = await loadUnclaimedAccounts(db, userId);
+  const accounts = await db
+    .selectFrom("accounts")
+    .select(["excess", "excessClaimed"])
+    .where("userId", "=", userId)
+    .execute();
   return sumMoneyOwed(accounts.map((account) => subtractAmounts(account.excess, account.excessClaimed)));
 }
 
 /** Returns the amount claimed. The caller holds the customer's lock, here and below. */
 export async function claimMoneyOwed(tx: Transaction, userId: string): Promise<Centavos> {
-  // A reversal that due work has yet to reach lowers what is owed.
-  await refreshAccounts(tx, await loadUnclaimedAccounts(tx.db, userId));
+  // A reversal that due work has yet to reach lowers what is owed, even on an account that was paid out in full.
+  await refreshCustomerAccounts(tx, userId);
   const amount = await loadMoneyOwed(tx.db, userId);
   if (amount === 0) throw new RefusalError({ code: "nothing_owed" });
   await tx.db
@@ -49,14 +50,5 @@ export async function releaseClaim(tx: Transaction, userId: string): Promise<voi
     .updateTable("accounts")
     .set((eb) => ({ excessClaimed: eb.ref("excessPaidOut") }))
     .where("userId", "=", userId)
-    .execute();
-}
-
-function loadUnclaimedAccounts(db: Database, userId: string): Promise<UnclaimedAccount[]> {
-  return db
-    .selectFrom("accounts")
-    .select(["id", "userId", "excess", "excessClaimed"])
-    .where("userId", "=", userId)
-    .whereRef("excess", "<>", "excessClaimed")
     .execute();
 }

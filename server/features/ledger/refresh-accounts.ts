@@ -35,6 +35,16 @@ export async function refreshAccounts(
   return states;
 }
 
+/** Refreshes every account of a customer whose lock the caller holds. */
+export async function refreshCustomerAccounts(tx: Transaction, userId: string): Promise<AccountState[]> {
+  const accountKeys = await tx.db
+    .selectFrom("accounts")
+    .select(["id", "userId"])
+    .where("userId", "=", userId)
+    .execute();
+  return refreshAccounts(tx, accountKeys);
+}
+
 async function saveAccounts(tx: Transaction, states: AccountState[]): Promise<void> {
   const accountRows: (Updateable<Accounts> & { id: string })[] = [];
   const journalRows: Insertable<JournalEntries>[] = [];
