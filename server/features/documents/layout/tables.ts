@@ -31,8 +31,13 @@ export function drawTable(pdf: PDFKit.PDFDocument, { columns, rows, totalRow }: 
 }
 
 function toBodyRows(rows: string[][], totalRow: string[] | undefined): Cell[][] {
-  const cellRows = rows.map((row) => row.map((text) => ({ ...BODY_CELL, text })));
+  const cellRows = rows.map((row) => row.map((text) => ({ ...BODY_CELL, text: replaceLineBreaks(text) })));
   return totalRow ? [...cellRows, totalRow.map((text) => ({ ...STRONG_CELL, text }))] : cellRows;
+}
+
+/** pdfkit truncates a cell that has a line break, as an imported store name can. */
+function replaceLineBreaks(text: string): string {
+  return text.replace(/[\p{Cc}\p{Zl}\p{Zp}]+/gu, " ");
 }
 
 async function drawRows(
