@@ -69,6 +69,24 @@ test("pages hold each match once", async () => {
   expect(lastPage.nextCursor).toBeNull();
 });
 
+test("the order of names continues from page to page", async () => {
+  const { world, api } = await createStoreSearch();
+  const names = "7abcdefghijklmnopqrstuvwxyz"
+    .split("")
+    .flatMap((initial) => [`${initial}a Shop`, `${initial}b Shop`]);
+  for (const name of names.toReversed()) await createStore(world, { name });
+  const firstPage = await api.get("/stores?q=shop");
+  const lastPage = await api.get(`/stores?q=shop&cursor=${firstPage.nextCursor}`);
+  expect([...firstPage.items, ...lastPage.items].map((store) => store.name)).toEqual(names);
+});
+
+test("the order ignores case and accents", async () => {
+  const { world, searchNames } = await createStoreSearch();
+  for (const name of ["Zeta Shop", "Ñino Shop", "eBike Shop", "Nova Shop"])
+    await createStore(world, { name });
+  expect(await searchNames({ q: "shop" })).toEqual(["eBike Shop", "Ñino Shop", "Nova Shop", "Zeta Shop"]);
+});
+
 test("a store with no name is refused, with what to give", async () => {
   await expect(createStore(await createTestWorld(), { name: " " })).rejects.toThrow(
     "Give the store a code, a name",

@@ -2,7 +2,6 @@
 import type { Database } from "@lending/server/db/database.ts";
 import { listCities, REGIONS } from "@lending/server/features/addresses/psgc.ts";
 import { importStores, type StoreRecord } from "@lending/server/features/stores/import-stores.ts";
-import { sql } from "kysely";
 
 const STORE_COUNT = 10_500;
 
@@ -35,12 +34,8 @@ export type StoreCategory = (typeof STORE_TYPES)[number]["category"];
 /** Where the demo's customers live and shop. */
 const HOME_CITY = "Parañaque City";
 
-/** Buffers the search index's writes, which halves the time of the import. No search is running yet. */
 export async function seedStores(db: Database): Promise<void> {
-  await sql`alter index store_search_terms set (fastupdate = on)`.execute(db);
   await importStores(db, listDemoStores());
-  await sql`alter index store_search_terms set (fastupdate = off)`.execute(db);
-  await sql`select gin_clean_pending_list('store_search_terms')`.execute(db);
 }
 
 /** Ordered by brand, so that cutting the list at `STORE_COUNT` leaves every city with every type of store. */

@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { type Selectable, sql } from "kysely";
 import type { Database } from "../../db/database.ts";
 import type { OpsStores } from "../../db/schema.generated.ts";
@@ -11,16 +10,14 @@ const UPDATED_COLUMNS = ["name", "city", "region", "categories", "acceptsProduct
 
 /** Inserts or updates by code, in one transaction. Returns the number of stores that were new or different. */
 export async function importStores(db: Database, stores: StoreRecord[]): Promise<number> {
-  // Inserted in id order, so that the search's scan by id reads consecutive pages.
-  const rows = stores
-    .map((store) => ({ ...store, id: randomUUID() }))
-    .sort((left, right) => (left.id < right.id ? -1 : 1));
+  // A search reads the stores with one initial at a time, so this order keeps them on few pages.
+  const rows = stores.toSorted((left, right) => left.name.localeCompare(right.name));
   let changedCount = 0;
   await db.transaction().execute(async (transaction) => {
     for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
       changedCount += await upsertStores(transaction, rows.slice(start, start + ROWS_PER_STATEMENT));
     }
-    // The search's query plan depends on how common each term is.
+    // Makes running servers plan the search again, for the new size of the directory.
     await sql`analyze ops.stores, store_search`.execute(transaction);
   });
   return changedCount;
