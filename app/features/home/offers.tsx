@@ -7,7 +7,9 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../ui/card.tsx";
+import { EmptyState } from "../../ui/empty-state.tsx";
 import { Icon } from "../../ui/icon.tsx";
+import { EmptyIllustration } from "../../ui/illustrations/states.tsx";
 import { Fill, Inline, Section } from "../../ui/layout.tsx";
 import { PRODUCT_ILLUSTRATIONS } from "../../ui/product-visuals.ts";
 import { Caption, Text } from "../../ui/text.tsx";
@@ -29,6 +31,8 @@ export function Offers({ home }: { home: Home }): ReactNode {
     ...home.applications.map(({ product }) => product),
   ]);
   const products = home.offeredProducts.filter((product) => !startedProducts.has(product));
+  if (products.length === 0 && startedProducts.size === 0)
+    return <EmptyState illustration={EmptyIllustration} message={t("home.offers.empty")} />;
   if (products.length === 0) return null;
   return (
     <Section title={t("home.offers.title")}>

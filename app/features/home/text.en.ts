@@ -53,6 +53,7 @@ export const home = {
   },
   offers: {
     title: "Get started",
+    empty: "Our products will appear here as soon as they open.",
     product: "Buy now, pay monthly.\nUp to {{maxFinanced, limit}}.",
     credit: "Shop with no interest for up to {{interestFreeDays}} days.",
     moto: "Ride home with as little as {{minDownPaymentRate, percent}} down.",

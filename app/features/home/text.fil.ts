@@ -57,6 +57,7 @@ export const home: Translation<typeof english> = {
   },
   offers: {
     title: "Magsimula",
+    empty: "Lalabas dito ang mga produkto namin kapag bukas na.",
     product: "Bilhin ngayon, hulugan buwan-buwan. Hanggang {{maxFinanced, limit}}.",
     credit: "Hanggang {{interestFreeDays, linked}} araw na walang interes.",
     moto: "Iuwi ang motor sa down na mula {{minDownPaymentRate, percent}}.",

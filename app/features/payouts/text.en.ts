@@ -7,7 +7,7 @@ export const payouts = {
   source: "From",
   requestedAt: "Requested",
   sentAt: "Sent",
-  note: "Why",
+  note: "Reason",
   requestAgain: "Request again",
   viewActivity: "View Activity",
   form: {
@@ -29,7 +29,7 @@ export const payouts = {
   },
   requested: {
     title: "Payout requested",
-    message: "There's nothing more to do. We'll tell you once it's sent.",
+    message: "We'll tell you once it's sent.",
   },
   paid: {
     title: "Money sent",
@@ -37,6 +37,6 @@ export const payouts = {
   },
   declined: {
     title: "We couldn't send this",
-    message: "Nothing was sent, and your money stays as it was.",
+    message: "Your money stays as it was.",
   },
 } as const;

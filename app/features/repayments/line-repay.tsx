@@ -9,6 +9,7 @@ import { addAmounts } from "@lending/core/money.ts";
 import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { describeDueDate } from "../../i18n/describe-due-date.ts";
 import { Card } from "../../ui/card.tsx";
 import { Divider } from "../../ui/layout.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
@@ -34,9 +35,7 @@ function LineRepayForm({ line, params, checkout }: RepayProps & { line: CreditLi
   if (!smallestOption) return <NothingToPay />;
   return (
     <RepayForm
-      subtitle={t(
-        line.freezeReason === "overdue" ? "repayments.line.frozenSubtitle" : "repayments.line.subtitle",
-      )}
+      subtitle={describeLineState(t, line)}
       options={options.map((option) => ({
         ...option,
         label: t(`repayments.line.${option.kind}`),
@@ -47,9 +46,15 @@ function LineRepayForm({ line, params, checkout }: RepayProps & { line: CreditLi
       target={{ targetType: "credit_line", targetId: line.id }}
       checkout={checkout}
       checkAmount={(amount) => checkLinePayment(line, amount)}
+      summarizePreview={(amount) => describeInterestCost(t, previewLinePayment(line, amount))}
       renderPreview={(amount) => <LinePreview preview={previewLinePayment(line, amount)} />}
     />
   );
+}
+
+function describeLineState(t: TFunction, { freezeReason, dueDate, lineBalance }: CreditLine): string {
+  if (freezeReason === "overdue") return t("repayments.line.frozenSubtitle");
+  return dueDate ? describeDueDate(t, dueDate, lineBalance.day) : t("repayments.line.subtitle");
 }
 
 function describeInterestCost(t: TFunction, preview: LinePaymentPreview): string {
@@ -69,7 +74,7 @@ function LinePreview({ preview }: { preview: LinePaymentPreview }): ReactNode {
       <Divider />
       <Heading variant="label">{t("repayments.preview.after")}</Heading>
       <Row label={t("repayments.preview.leftToPay")} value={preview.payoff} />
-      <NextDueRow nextDue={preview.nextDue} />
+      <NextDueRow nextDue={preview.nextDue} isCreditLine />
       {preview.payoff > 0 && (
         <>
           <Divider />

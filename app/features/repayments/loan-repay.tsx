@@ -51,6 +51,7 @@ function LoanRepayForm({ loan, params, checkout }: RepayProps & { loan: Loan }):
       target={{ targetType: "installment", targetId }}
       checkout={checkout}
       checkAmount={(amount) => checkLoanPayment(position, amount)}
+      summarizePreview={(amount) => summarizeLoanPreview(t, previewPayment(amount))}
       renderPreview={(amount) => <LoanPreview preview={previewPayment(amount)} />}
     />
   );
@@ -76,6 +77,11 @@ function describeConsequence(
   if (!closesLoan && penalty > 0) phrases.push(t("repayments.loan.coversPenalty", { penalty }));
   if (interestSaved > 0) phrases.push(t("repayments.loan.savesInterest", { interestSaved }));
   return phrases.join("\n");
+}
+
+function summarizeLoanPreview(t: TFunction, { outstanding, interestSaved }: LoanPaymentPreview): string {
+  if (interestSaved > 0) return t("repayments.loan.savesInterest", { interestSaved });
+  return t("repayments.loan.leavesOutstanding", { outstanding });
 }
 
 function LoanPreview({ preview }: { preview: LoanPaymentPreview }): ReactNode {

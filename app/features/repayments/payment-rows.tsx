@@ -28,10 +28,17 @@ export function CoveredRows({ covered, isCreditLine = false }: CoveredRowsProps)
   return rows.filter(({ value }) => value > 0).map((row) => <Row key={row.label} {...row} />);
 }
 
-export function NextDueRow({ nextDue }: Pick<Receipt, "nextDue">): ReactNode {
+interface NextDueRowProps extends Pick<Receipt, "nextDue"> {
+  isCreditLine?: boolean;
+}
+
+export function NextDueRow({ nextDue, isCreditLine = false }: NextDueRowProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const label = t("repayments.nextPayment");
-  if (!nextDue) return <Row label={label} value={t("repayments.nothingDue")} />;
+  if (!nextDue)
+    return (
+      <Row label={label} value={t(isCreditLine ? "repayments.nothingBilled" : "repayments.nothingDue")} />
+    );
   return <Row label={label} hint={describeDueDate(t, nextDue.dueDate, today)} value={nextDue.amount} />;
 }

@@ -1,6 +1,6 @@
 import type { RepaymentRequest } from "@lending/core/api/repayments.ts";
 import { formatAmount } from "@lending/core/money-text.ts";
-import type { Centavos } from "@lending/core/money.ts";
+import { type Centavos, getMinAmount } from "@lending/core/money.ts";
 import { MIN_PAYMENT, type PaymentAmountRefusal } from "@lending/core/payment.ts";
 import { type ReactNode, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
@@ -42,6 +42,8 @@ interface RepayFormProps {
   target: Omit<RepaymentRequest, "amount">;
   checkout: Checkout;
   checkAmount: (amount: Centavos) => PaymentAmountRefusal | undefined;
+  /** The preview in one line. It stays visible above the field while the keyboard hides the rest. */
+  summarizePreview: (amount: Centavos) => string;
   renderPreview: (amount: Centavos) => ReactNode;
 }
 
@@ -53,6 +55,7 @@ export function RepayForm({
   target,
   checkout,
   checkAmount,
+  summarizePreview,
   renderPreview,
 }: RepayFormProps): ReactNode {
   const { t } = useTranslation();
@@ -66,6 +69,7 @@ export function RepayForm({
   const typedAmount = readAmount(useWatch({ control, name: "amountText" }));
   const amount = selectedOption ? selectedOption.amount : typedAmount;
   const isPayable = amount !== undefined && !checkAmount(amount);
+  const minimum = getMinAmount(MIN_PAYMENT, payoff);
 
   const submitPayment = handleSubmit(() => {
     if (isPayable) checkout.startCheckout({ ...target, amount });
@@ -76,7 +80,8 @@ export function RepayForm({
     value: option.kind,
     trailing: <Money amount={option.amount} />,
   }));
-  if (payoff > MIN_PAYMENT) choices.push({ value: OTHER_KIND, label: t("repayments.other.label") });
+  if (payoff > minimum || !selectedOption)
+    choices.push({ value: OTHER_KIND, label: t("repayments.other.label") });
 
   return (
     <ScreenBody
@@ -102,7 +107,7 @@ export function RepayForm({
             control={control}
             name="amountText"
             label={t("repayments.other.fieldLabel")}
-            hint={t("repayments.other.hint", { minimum: MIN_PAYMENT, payoff })}
+            hint={isPayable ? summarizePreview(amount) : t("repayments.other.hint", { minimum, payoff })}
             validate={checkAmount}
             autoFocus={chosenKind === OTHER_KIND}
           />

@@ -26,7 +26,7 @@ export function RepaymentDetails({ repayment }: ResultProps): ReactNode {
       {repayment.receipt && (
         <Row
           label={t("repayments.details.effectiveDate")}
-          value={format.longDay(repayment.receipt.effectiveDate)}
+          value={format.day(repayment.receipt.effectiveDate)}
         />
       )}
     </Card>

@@ -34,7 +34,7 @@ export function SucceededResult({ repayment }: ResultProps): ReactNode {
             <Heading variant="label">{t("repayments.receipt.covered")}</Heading>
             <CoveredRows covered={receipt.covered} isCreditLine={product === "credit"} />
             <Divider />
-            <NextDueRow nextDue={receipt.nextDue} />
+            <NextDueRow nextDue={receipt.nextDue} isCreditLine={product === "credit"} />
           </Card>
         )}
         <AccountButton variant="text" repayment={repayment} />

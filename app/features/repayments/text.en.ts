@@ -23,17 +23,18 @@ export const repayments = {
     closesLoan: "Closes the loan",
     clearsTotalDue: "Clears all that's due now",
     coversPenalty: "Covers the {{penalty, money}} penalty first",
+    leavesOutstanding: "Leaves {{outstanding, money}} to pay",
     savesInterest: "Saves {{interestSaved, money}} in interest",
   },
   line: {
-    subtitle: "What you repay is yours to use again.",
+    subtitle: "Nothing is due yet. What you repay, you can use again.",
     frozenSubtitle: "Your line unfreezes as soon as nothing is overdue.",
     overdue: "Overdue amount",
     minimum: "Minimum due",
     statement: "Full statement",
     payoff: "Pay off today",
     clearsLine: "Everything you owe",
-    costsInterest: "{{interest, money}} interest by {{periodEnd, day}}",
+    costsInterest: "Costs {{interest, money}} in interest by {{periodEnd, day}}",
     costsNoInterest: "No interest through {{periodEnd, day}}",
   },
   preview: {
@@ -53,7 +54,8 @@ export const repayments = {
     excess: "Back to you",
   },
   nextPayment: "Next payment",
-  nothingDue: "Nothing due",
+  nothingDue: "None",
+  nothingBilled: "None before your next statement",
   resultTitle: "Payment",
   details: {
     product: "For",
@@ -87,7 +89,7 @@ export const repayments = {
   failed: {
     declined: {
       title: "Your payment didn't go through",
-      message: "Your balance is unchanged. Check your e-wallet or bank, then try again.",
+      message: "Your balance is unchanged. Check your bank or e-wallet, then try again.",
     },
     cancelled: {
       title: "This payment was cancelled",

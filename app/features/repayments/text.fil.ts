@@ -26,10 +26,11 @@ export const repayments: Translation<typeof english> = {
     closesLoan: "Tapos na ang loan",
     clearsTotalDue: "Sakop ang lahat ng due ngayon",
     coversPenalty: "Uunahin ang {{penalty, money}} na penalty",
+    leavesOutstanding: "{{outstanding, money}} ang matitira",
     savesInterest: "Tipid na {{interestSaved, money}} sa interes",
   },
   line: {
-    subtitle: "Magagamit mo ulit ang ibabayad mo.",
+    subtitle: "Wala ka pang due. Magagamit mo ulit ang ibabayad mo.",
     frozenSubtitle: "Magagamit ulit ang line mo kapag wala nang overdue.",
     overdue: "Halagang overdue",
     minimum: "Minimum na bayad",
@@ -56,7 +57,8 @@ export const repayments: Translation<typeof english> = {
     excess: "Ibabalik sa iyo",
   },
   nextPayment: "Susunod na bayad",
-  nothingDue: "Walang due",
+  nothingDue: "Wala na",
+  nothingBilled: "Wala bago ang susunod na statement",
   resultTitle: "Bayad",
   details: {
     product: "Para sa",
@@ -118,7 +120,7 @@ export const repayments: Translation<typeof english> = {
     excess: "Sobra ang {{excess, money}}, kaya sa iyo ito. Nasa Home ito hanggang kunin mo.",
   },
   lifted: {
-    title: "Ang bayad sa oras ay nasa oras",
+    title: "Hindi ka nahuli sa bayad",
     cause: "Nagbayad ka noong {{effectiveDate, day}}, at nahuli lang ang kumpirmasyon.",
     penalty: "Inalis namin ang {{amount, money}} na penalty.",
     interest: "Inalis namin ang {{amount, money}} na interes.",
