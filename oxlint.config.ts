@@ -46,6 +46,9 @@ const APP_BANS: ImportBan[] = [
   },
 ];
 
+const LOCALE_METHODS = ["localeCompare", "toLocaleString", "toLocaleDateString", "toLocaleTimeString"];
+const LOCALE_BAN_MESSAGE = "On Hermes, locale data varies by phone. Use the formatters in core.";
+
 function restrictImports(files: string[], bans: ImportBan[]): OxlintOverride {
   return {
     files,
@@ -102,6 +105,19 @@ export default defineConfig({
     ),
     restrictImports(["app/index.ts", "app/native/**"], APP_BANS),
     restrictImports(["dev/**"], [banWorkspaces("tests", "bench")]),
+    {
+      // The `lib` of app/tsconfig.json excludes newer built-ins. It cannot exclude these.
+      files: ["app/**", "core/**"],
+      excludeFiles: ["**/*.test.ts"],
+      rules: {
+        "no-restricted-globals": ["error", { name: "Intl", message: LOCALE_BAN_MESSAGE }],
+        "no-restricted-properties": [
+          "error",
+          { property: "toSorted", message: "Hermes may lack toSorted. Sort a copy of the array." },
+          ...LOCALE_METHODS.map((property) => ({ property, message: LOCALE_BAN_MESSAGE })),
+        ],
+      },
+    },
     {
       files: ["**/main.ts", "app/index.ts", "dev/app/index.ts", "**/*.config.ts", "tests/**"],
       rules: { "node/no-process-env": "off" },
