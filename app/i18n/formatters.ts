@@ -12,14 +12,19 @@ import type { Centavos } from "@lending/core/money.ts";
 import { formatPercent, type Rate } from "@lending/core/rate.ts";
 import type { TFunction } from "i18next";
 
+/** A `Rate` has at most 12 decimal places. */
+const EXACT_PERCENT_DECIMALS = 10;
+
 /** The value that each format takes in a placeholder, such as `{{amount, money}}`. None of them uses Intl. */
 export interface FormatValues {
   /** "₱5,000.00" */
   money: Centavos;
   /** "₱60,000" */
   limit: Centavos;
-  /** "1.5%" */
+  /** "1.125%": exact, as a contract states it. */
   percent: Rate;
+  /** "22.29%": for a derived rate, such as the EIR. */
+  roundedPercent: Rate;
   /** "Feb 15", with the year if it is not this year. */
   day: Day;
   /** "February 15, 2027" */
@@ -48,7 +53,8 @@ export function createFormatters({ t, getLanguage, getToday }: FormatContext): F
   return {
     money: formatMoney,
     limit: formatLimit,
-    percent: (rate) => formatPercent(rate),
+    percent: (rate) => formatPercent(rate, EXACT_PERCENT_DECIMALS),
+    roundedPercent: (rate) => formatPercent(rate),
     day: (day) => formatDay(day, getLanguage(), getToday()),
     longDay: (day) => formatLongDay(day, getLanguage()),
     month: (day) => formatMonthName(day, getLanguage()),

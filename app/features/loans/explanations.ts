@@ -6,7 +6,6 @@ import type {
 } from "@lending/core/loan/explanations.ts";
 import { formatMoney } from "@lending/core/money-text.ts";
 import type { Centavos } from "@lending/core/money.ts";
-import { formatPercent } from "@lending/core/rate.ts";
 import type { TFunction } from "i18next";
 import type { Explanation } from "../../ui/explained.tsx";
 import type { RowProps } from "../../ui/row.tsx";
@@ -39,7 +38,7 @@ export function describePenalty(t: TFunction, parts: PenaltyExplanation): Explan
     summary: t("loans.explain.penalty.summary", { dueDate, rate }),
     steps: [
       { label: t("loans.explain.penalty.base", { chargedOn }), value: parts.penaltyBase },
-      { label: t("loans.explain.penalty.rate"), value: `×\u00A0${formatPercent(rate)}` },
+      { label: t("loans.explain.penalty.rate"), value: t("loans.explain.penalty.multiplier", { rate }) },
     ],
     result: { label: t("loans.penalty"), value: parts.charged },
     footnote:

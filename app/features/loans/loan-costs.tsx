@@ -51,7 +51,7 @@ export function LoanCosts({ request, quote, penaltyTerms }: LoanCostsProps): Rea
         />
         <TermRow
           label={t("loans.terms.eir")}
-          value={t("products.perMonth", { rate: quote.monthlyEir })}
+          value={t("loans.terms.eirValue", { rate: quote.monthlyEir })}
           meaning={t("loans.terms.eirMeaning", { annualRate: quote.annualEir })}
         />
         <RepaymentTerms penaltyTerms={penaltyTerms} />

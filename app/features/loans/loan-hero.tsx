@@ -5,12 +5,12 @@ import { getLoanRepayOptions } from "@lending/core/loan/repay-options.ts";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Button } from "../../ui/button.tsx";
 import { HeroCard } from "../../ui/card.tsx";
 import { DueDate } from "../../ui/due-date.tsx";
-import { Split } from "../../ui/layout.tsx";
-import { Money } from "../../ui/money.tsx";
+import { HeroAmount } from "../../ui/hero-amount.tsx";
+import { Inline } from "../../ui/layout.tsx";
 import { Progress } from "../../ui/progress.tsx";
 import { Row } from "../../ui/row.tsx";
 import { StatusChip } from "../../ui/status-chip.tsx";
@@ -31,7 +31,12 @@ export function OpenLoanHero({ loan, position }: LoanHeroProps): ReactNode {
   return (
     <HeroCard>
       <Outstanding position={position} />
-      {nextDue && <DueDate day={nextDue.dueDate} />}
+      {nextDue && (
+        <Inline accessible gap="xs" style={styles.nextDue}>
+          <Caption>{t("loans.nextInstallment")}</Caption>
+          <DueDate day={nextDue.dueDate} />
+        </Inline>
+      )}
       {position.unpaidPenalty > 0 && (
         <Row label={t("loans.includedPenalty")} value={position.unpaidPenalty} />
       )}
@@ -69,13 +74,11 @@ export function ClosedLoanHero({ loan, position, closedOn }: LoanHeroProps & { c
 function Outstanding({ position }: { position: LoanPosition }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View>
-      <Split>
-        <Caption>{t("loans.outstanding")}</Caption>
-        <StatusChip status={position.status} />
-      </Split>
-      <Money variant="figure" amount={position.balance} />
-    </View>
+    <HeroAmount
+      label={t("loans.outstanding")}
+      amount={position.balance}
+      chip={<StatusChip status={position.status} />}
+    />
   );
 }
 
@@ -85,3 +88,7 @@ function PaidProgress({ loan: { termMonths }, position: { paidCount } }: LoanHer
     <Progress value={paidCount} max={termMonths} label={t("loans.progress", { paidCount, termMonths })} />
   );
 }
+
+const styles = StyleSheet.create({
+  nextDue: { flexWrap: "wrap", justifyContent: "space-between" },
+});

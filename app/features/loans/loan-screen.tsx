@@ -4,11 +4,8 @@ import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useToday } from "../../api/use-server-time.ts";
 import type { ScreenProps } from "../../navigation/params.ts";
-import { ListCard } from "../../ui/card.tsx";
 import { Stack } from "../../ui/layout.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
-import { Notice } from "../../ui/notice.tsx";
-import { PdfRow } from "../../ui/pdf-row.tsx";
 import { ScreenBody } from "../../ui/screen-body.tsx";
 import { Screen } from "../../ui/screen.tsx";
 import { ClosedLoanHero, OpenLoanHero } from "./loan-hero.tsx";
@@ -16,6 +13,7 @@ import { LoanTermsSection } from "./loan-terms-section.tsx";
 import { PayoffCard } from "./payoff-card.tsx";
 import { useLoan } from "./queries.ts";
 import { Schedule } from "./schedule.tsx";
+import { StatusDetails } from "./status-details.tsx";
 
 export function LoanScreen({ route }: ScreenProps<"Loan">): ReactNode {
   const { t } = useTranslation();
@@ -40,26 +38,7 @@ function LoanDetail({ loan }: { loan: Loan }): ReactNode {
         ) : (
           <OpenLoanHero loan={loan} position={position} />
         )}
-        {position.status === "written_off" && <Notice tone="neutral" message={t("loans.writtenOff")} />}
-        {position.status === "cancelled" && (
-          <Notice
-            message={
-              position.allocations.length > 0
-                ? t("loans.refund.afterPayments")
-                : t("loans.refund.beforePayments")
-            }
-          />
-        )}
-        {position.status === "paid" && (
-          <ListCard>
-            <PdfRow
-              title={t("loans.certificate")}
-              route="GET /loans/:id/certificate.pdf"
-              id={loan.id}
-              fileName={`certificate-of-full-payment-${loan.startDate}.pdf`}
-            />
-          </ListCard>
-        )}
+        <StatusDetails loan={loan} position={position} />
         <PayoffCard loan={loan} today={today} />
       </Stack>
       {position.status !== "cancelled" && <Schedule loan={loan} position={position} />}

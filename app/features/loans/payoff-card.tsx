@@ -19,7 +19,7 @@ export function PayoffCard({ loan, today }: { loan: Loan; today: Day }): ReactNo
   if (!parts) return null;
   return (
     <Card>
-      <Stack gap="xs">
+      <Stack gap="sm">
         <ExplainedRow
           isTotal
           label={t("loans.payoff.amount")}

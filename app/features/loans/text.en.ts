@@ -2,10 +2,13 @@ export const loans = {
   title: "Loan",
   outstanding: "Outstanding balance",
   progress: "{{paidCount}} of {{termMonths}} paid",
+  nextInstallment: "Next installment",
   payAmount: "Pay {{amount, money}}",
   penalty: "Penalty",
   includedPenalty: "Penalty included",
   paidOff: "Fully paid on {{closedOn, day}}. You paid {{totalPaid, money}} on this loan. Well done!",
+  interestSaved:
+    "Paying early saved you {{amount, money}} in interest, so the last installments were reduced.",
   writtenOff:
     "Written off means the lender has recorded this loan as unpaid. You still owe the balance, but no new penalty is added. You can pay it in parts.",
   certificate: "Certificate of full payment",
@@ -52,8 +55,9 @@ export const loans = {
       moto: "Counted each month on what you still owe.",
     },
     eir: "Effective rate (EIR)",
+    eirValue: "{{rate, roundedPercent}} a month",
     eirMeaning:
-      "{{annualRate, percent}} a year. This is the true cost on what you still owe. Use it to compare loans.",
+      "{{annualRate, roundedPercent}} a year. This is the true cost on what you still owe. Use it to compare loans.",
     penalty: "Late penalty",
     penaltyMeaning: "Charged once on what's unpaid of an installment, the day after it's due.",
     penaltyMeaningWithGrace_one:
@@ -61,7 +65,8 @@ export const loans = {
     penaltyMeaningWithGrace_other:
       "Charged once on what's unpaid of an installment that is over {{count}} days late.",
     fees: "Other fees",
-    feesMeaning: "Paying off early is free. Within the first {{dayCount}} days, you pay no interest at all.",
+    feesMeaning:
+      "Paying off early is free. Do it in the first {{dayCount}} days, and you pay no interest at all.",
   },
   explain: {
     monthly: {
@@ -79,6 +84,7 @@ export const loans = {
         "The installment due {{dueDate, day}} wasn't fully paid in time. The penalty is {{rate, percent}} of what was unpaid. It's charged once and doesn't grow.",
       base: "Unpaid on {{chargedOn, day}}",
       rate: "Penalty rate",
+      multiplier: "×\u00A0{{rate, percent}}",
       balance: "You've paid {{paid, money}} of it, and {{unpaid, money}} is left.",
       waived: "We waived this penalty, so you don't pay it.",
     },

@@ -5,11 +5,14 @@ export const loans: Translation<typeof english> = {
   title: "Loan",
   outstanding: "Natitirang balanse",
   progress: "{{paidCount}} sa {{termMonths}} ang bayad na",
+  nextInstallment: "Susunod na hulog",
   payAmount: "Magbayad ng {{amount, money}}",
   penalty: "Penalty",
   includedPenalty: "Kasamang penalty",
   paidOff:
     "Bayad na nang buo noong {{closedOn, day}}. {{totalPaid, money}} ang naibayad mo sa loan na ito. Ang galing!",
+  interestSaved:
+    "Nakatipid ka ng {{amount, money}} sa interes dahil maaga kang nagbayad, kaya nabawasan ang mga huling hulog.",
   writtenOff:
     "Ang na-write off ay loan na itinala ng nagpautang na hindi nabayaran. Utang mo pa rin ang balanse, pero wala nang bagong penalty. Puwede mo itong bayaran nang paunti-unti.",
   certificate: "Certificate ng buong bayad",
@@ -57,15 +60,16 @@ export const loans: Translation<typeof english> = {
       moto: "Kinukuwenta bawat buwan sa natitira mong utang.",
     },
     eir: "Effective rate (EIR)",
+    eirValue: "{{rate, roundedPercent}} kada buwan",
     eirMeaning:
-      "{{annualRate, percent}} kada taon. Ito ang totoong interes sa natitira mong utang. Gamitin ito sa pagkumpara ng mga loan.",
+      "{{annualRate, roundedPercent}} kada taon. Ito ang totoong interes sa natitira mong utang. Gamitin ito sa pagkumpara ng mga loan.",
     penalty: "Penalty kapag late",
     penaltyMeaning: "Isang beses lang sinisingil sa kulang ng isang hulog, kinabukasan ng due date.",
     penaltyMeaningWithGrace:
       "Isang beses lang sinisingil sa kulang ng isang hulog kapag higit {{count, linked}} araw na itong late.",
     fees: "Iba pang singil",
     feesMeaning:
-      "Libre ang maagang pagbabayad nang buo. Sa unang {{dayCount, linked}} araw, wala kang babayarang interes.",
+      "Libre ang maagang pagbabayad nang buo. Kung gagawin ito sa unang {{dayCount, linked}} araw, wala kang babayarang interes.",
   },
   explain: {
     monthly: {
@@ -83,6 +87,7 @@ export const loans: Translation<typeof english> = {
         "Hindi nabayaran nang buo sa oras ang hulog na due noong {{dueDate, day}}. Ang penalty ay {{rate, percent}} ng kulang. Isang beses lang ito at hindi lumalaki.",
       base: "Kulang noong {{chargedOn, day}}",
       rate: "Rate ng penalty",
+      multiplier: "×\u00A0{{rate, percent}}",
       balance: "{{paid, money}} na ang naibayad mo rito, at {{unpaid, money}} ang natitira.",
       waived: "Inalis namin ang penalty na ito, kaya hindi mo na ito babayaran.",
     },

@@ -44,7 +44,7 @@ export function describeBestRates(
   return {
     product: lowestPlanRate && t("products.product.highlight", { rate: lowestPlanRate }),
     credit: credit ? t("products.credit.highlight", { rate: credit.cashbackRate }) : undefined,
-    moto: moto ? t("products.perMonth", { rate: moto.monthlyRate }) : undefined,
+    moto: moto ? t("products.moto.highlight", { rate: moto.monthlyRate }) : undefined,
     deposit: highestDepositRate && t("products.deposit.highlight", { rate: highestDepositRate }),
   };
 }

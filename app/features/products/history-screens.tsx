@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useApiPages } from "../../api/use-api-query.ts";
 import { useFormat } from "../../i18n/use-format.ts";
+import { ACCOUNT_ROUTES } from "../../navigation/account-routes.ts";
 import type { ScreenProps } from "../../navigation/params.ts";
 import { EmptyState } from "../../ui/empty-state.tsx";
 import { EmptyIllustration } from "../../ui/illustrations/states.tsx";
@@ -14,8 +15,6 @@ import { PagedList } from "../../ui/paged-list.tsx";
 import { PRODUCT_ICONS } from "../../ui/product-visuals.ts";
 import { Screen } from "../../ui/screen.tsx";
 import { StatusChip } from "../../ui/status-chip.tsx";
-
-const ACCOUNT_ROUTES = { product: "Loan", moto: "Loan", credit: "CreditLine", deposit: "Deposit" } as const;
 
 export function LoanHistoryScreen({ navigation }: ScreenProps<"LoanHistory">): ReactNode {
   const { t } = useTranslation();

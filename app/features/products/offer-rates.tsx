@@ -9,9 +9,9 @@ import {
   MIN_MOTO_DOWN_PAYMENT_RATE,
   MIN_MOTO_TERM_MONTHS,
 } from "@lending/core/loan/request.ts";
-import { formatPercent } from "@lending/core/rate.ts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useFormat } from "../../i18n/use-format.ts";
 import { Card } from "../../ui/card.tsx";
 import { Divider } from "../../ui/layout.tsx";
 import { Row } from "../../ui/row.tsx";
@@ -45,7 +45,6 @@ function ProductLoanRates({ offer }: { offer: Offer<"product"> }): ReactNode {
           meaning={t("products.product.downPayment", { rate: plan.downPaymentRate })}
         />
       ))}
-      <Divider />
       <Caption>{t("products.product.rateNote")}</Caption>
       <Divider />
       <RepaymentTerms penaltyTerms={offer} />
@@ -79,6 +78,7 @@ function MotorcycleLoanRates({ offer }: { offer: Offer<"moto"> }): ReactNode {
 
 export function CreditRates({ offer }: { offer: Offer<"credit"> }): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   return (
     <Card>
       <TermRow
@@ -93,12 +93,12 @@ export function CreditRates({ offer }: { offer: Offer<"credit"> }): ReactNode {
       />
       <TermRow
         label={t("products.credit.minimumDue")}
-        value={formatPercent(MINIMUM_DUE_RATE)}
+        value={format.percent(MINIMUM_DUE_RATE)}
         meaning={t("products.credit.minimumDueMeaning", { floor: MINIMUM_DUE_FLOOR })}
       />
       <TermRow
         label={t("products.credit.cashback")}
-        value={formatPercent(offer.cashbackRate)}
+        value={format.percent(offer.cashbackRate)}
         meaning={t("products.credit.cashbackMeaning", { maximum: MONTHLY_CASHBACK_CAP })}
       />
       <TermRow
@@ -112,6 +112,7 @@ export function CreditRates({ offer }: { offer: Offer<"credit"> }): ReactNode {
 
 function DepositRates({ offer }: { offer: Offer<"deposit"> }): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   return (
     <Card>
       {offer.rates.map(({ termMonths, annualRate }) => (
@@ -124,7 +125,7 @@ function DepositRates({ offer }: { offer: Offer<"deposit"> }): ReactNode {
       <Divider />
       <TermRow
         label={t("products.deposit.tax")}
-        value={formatPercent(WITHHOLDING_TAX_RATE)}
+        value={format.percent(WITHHOLDING_TAX_RATE)}
         meaning={t("products.deposit.taxMeaning")}
       />
       <TermRow

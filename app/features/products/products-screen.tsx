@@ -1,5 +1,5 @@
 import type { ApplicationSummary } from "@lending/core/api/applications.ts";
-import type { ProductType } from "@lending/core/api/schemas.ts";
+import { PRODUCT_TYPES } from "@lending/core/offer.ts";
 import { useNavigation } from "@react-navigation/native";
 import FileText from "lucide-react-native/icons/file-text";
 import type { ReactNode } from "react";
@@ -16,8 +16,6 @@ import { describeBestRates } from "./describe-offer.ts";
 import { OfferCard } from "./offer-card.tsx";
 import { useOffers } from "./queries.ts";
 
-const PRODUCTS: ProductType[] = ["product", "credit", "moto", "deposit"];
-
 export function ProductsScreen(): ReactNode {
   const { t } = useTranslation();
   const offersQuery = useOffers();
@@ -30,7 +28,7 @@ export function ProductsScreen(): ReactNode {
           return (
             <ScreenBody>
               <Stack>
-                {PRODUCTS.map((product) => (
+                {PRODUCT_TYPES.map((product) => (
                   <OfferCard key={product} product={product} bestRate={bestRates[product]} />
                 ))}
               </Stack>

@@ -14,7 +14,7 @@ export const products = {
   product: {
     headline: "Buy it now, pay monthly",
     summary: "Borrow up to {{maximum, limit}} at a partner store.",
-    highlight: "From {{rate, percent}} a month",
+    highlight: "From {{rate, percent}} monthly interest",
     downPayment: "{{rate, percent}} down payment",
     rateNote:
       "Each month's interest is on the whole amount borrowed. You'll see the total in pesos before you apply.",
@@ -25,7 +25,7 @@ export const products = {
     },
   },
   credit: {
-    headline: "Credit you can use again and again",
+    headline: "Use it, repay it, reuse it",
     summary: "Up to {{maximum, limit}}, interest-free for up to {{dayCount}} days.",
     highlight: "{{rate, percent}} cashback",
     interestFree: "Interest-free",
@@ -40,7 +40,7 @@ export const products = {
     fees: "Annual or late fees",
     feesMeaning: "If you miss a minimum payment, you can't use the line until you pay it.",
     steps: {
-      first: "Apply once. We tell you your limit here.",
+      first: "Apply once. If approved, you see your limit in the app.",
       second: "At a partner store, tap Use credit and show the code.",
       third: "Pay each statement in full by its due date, and you pay no interest.",
     },
@@ -48,6 +48,7 @@ export const products = {
   moto: {
     headline: "Your own ride, paid monthly",
     summary: "From {{downPaymentRate, percent}} down, with up to {{monthCount}} months to pay.",
+    highlight: "{{rate, percent}} monthly interest",
     downPayment: "{{rate, percent}} or more",
     downPaymentMeaning: "The part of the price that you pay at the dealer.",
     term: "{{minimum}} to {{maximum}} months",
@@ -59,8 +60,8 @@ export const products = {
     },
   },
   deposit: {
-    headline: "Grow your savings at a fixed rate",
-    summary: "Save from {{minimum, limit}} at a fixed rate.",
+    headline: "Let your savings grow",
+    summary: "Save from {{minimum, limit}} at a rate that never changes.",
     highlight: "Up to {{rate, percent}} a year",
     tax: "Tax on interest",
     taxMeaning: "The rates above are before tax. You'll see what you take home before you deposit.",
@@ -95,7 +96,7 @@ export const products = {
   },
   notOffered: {
     title: "Not offered right now",
-    message: "We aren't taking new applications for this product. Anything you already have stays as it is.",
+    message: "We aren't taking new applications for this product. Your existing accounts are not affected.",
     action: "See other products",
   },
   ineligible: {

@@ -17,7 +17,7 @@ export const products: Translation<typeof english> = {
   product: {
     headline: "Bilhin ngayon, hulugan buwan-buwan",
     summary: "Humiram ng hanggang {{maximum, limit}} sa partner na tindahan.",
-    highlight: "Mula {{rate, percent}} kada buwan",
+    highlight: "Mula {{rate, percent}} na buwanang interes",
     downPayment: "{{rate, percent}} na down payment",
     rateNote:
       "Sa buong hiniram kinukuwenta ang interes bawat buwan. Makikita mo ang kabuuan sa piso bago ka mag-apply.",
@@ -53,6 +53,7 @@ export const products: Translation<typeof english> = {
   moto: {
     headline: "Sariling motor, hulugan buwan-buwan",
     summary: "Mula {{downPaymentRate, percent}} na down, at hanggang {{monthCount, linked}} buwang hulugan.",
+    highlight: "{{rate, percent}} na buwanang interes",
     downPayment: "{{rate, percent}} o higit pa",
     downPaymentMeaning: "Ang bahagi ng presyo na babayaran mo sa dealer.",
     term: "{{minimum}} hanggang {{maximum, linked}} buwan",
