@@ -1,15 +1,16 @@
 import { randomUUID } from "node:crypto";
 import { maxHeaderSize } from "node:http";
 import compress from "@fastify/compress";
-import helmet from "@fastify/helmet";
 import { fastify, type FastifyBaseLogger, type FastifyInstance, type FastifyRequest } from "fastify";
-import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import { validatorCompiler } from "fastify-type-provider-zod";
+import helmet from "helmet";
 import type { Context } from "../context.ts";
 import { createNotFoundError } from "../refusal-error.ts";
 import { addAppVersionCheck } from "./app-version.ts";
 import { addOpenApi } from "./openapi.ts";
 import { sendProblem } from "./problem.ts";
 import { RequestLogController } from "./request-log.ts";
+import { compileSerializer } from "./route-schema.ts";
 
 const MAX_JSON_BODY_BYTES = 16 * 1024;
 
@@ -18,6 +19,14 @@ const REQUEST_TIMEOUT_MS = 120_000;
 
 /** A smaller response already fits in one packet. */
 const MIN_COMPRESSED_BYTES = 1400;
+
+/**
+ * Built once, where @fastify/helmet builds it for every request.
+ * upgrade-insecure-requests would break the payment page's links on a server reached over plain HTTP.
+ */
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+});
 
 /** A Fastify instance with the behaviour that all routes share. */
 export async function createHttpServer(context: Context): Promise<FastifyInstance> {
@@ -38,7 +47,7 @@ export async function createHttpServer(context: Context): Promise<FastifyInstanc
     frameworkErrors: sendProblem,
   });
   server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(sendProblem);
   server.setNotFoundHandler((request, reply) => sendProblem(createNotFoundError(), request, reply));
 
@@ -50,8 +59,9 @@ export async function createHttpServer(context: Context): Promise<FastifyInstanc
     reply.header("x-server-time", context.clock.now().toISOString());
   });
 
-  // upgrade-insecure-requests would break the payment page's links on a server reached over plain HTTP.
-  await server.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
+  server.addHook("onRequest", (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await server.register(compress, {
     encodings: ["gzip"],
     threshold: MIN_COMPRESSED_BYTES,

@@ -40,3 +40,9 @@ export function toFastifySchema(spec: RouteSpec): FastifySchema {
     response: { [getSuccessStatus(spec)]: getSuccessResponse(spec), default: problemResponse },
   };
 }
+
+/** Validates a response and drops its undeclared fields. Zod compiles only parsing, so this does not use `encode`. */
+export function compileSerializer({ schema }: { schema: z.ZodType }): (response: unknown) => string {
+  const compiledSchema = z.compile(schema);
+  return (response) => JSON.stringify(compiledSchema.parse(response));
+}
