@@ -59,6 +59,8 @@ export function ScrollArea({
     <ScrollView
       ref={scrollViewRef}
       contentContainerStyle={styles.content}
+      // A hardware keyboard or a switch can then scroll content that has no control in it.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       scrollEventThrottle={16}
