@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { sumAmounts } from "../money.ts";
 import { formatPercent, fromScaledRate } from "../rate.ts";
 import { explainMonthlyPayment } from "./explanations.ts";
-import { quoteLoan } from "./quote.ts";
+import { computeTotalCost, quoteLoan } from "./quote.ts";
 import { addDueDates, getRowAmount } from "./schedule.ts";
 import { MOTO_TERMS, PRODUCT_TERMS } from "./test-fixtures.ts";
 
@@ -102,4 +102,8 @@ test("the parts of a monthly payment's explanation add up", async () => {
     expect(parts.firstMonth.principal + parts.firstMonth.interest).toBe(parts.monthlyPayment);
   });
   await fc.assert(property, OPTIONS);
+});
+
+test("the total cost includes the down payment", () => {
+  expect(computeTotalCost(quoteLoan(MOTO_TERMS), 10_000_00)).toBe(127_133_74);
 });

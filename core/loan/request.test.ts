@@ -63,6 +63,14 @@ test("a plan is quoted on the price less its down payment", () => {
   });
 });
 
+test("a chosen down payment brings a price within the limit", () => {
+  expect(quotePlan(PLAN, 80_000_00, 20_000_00).request.downPayment).toBe(20_000_00);
+});
+
+test("a chosen down payment never lowers the plan's own", () => {
+  expect(quotePlan(PLAN, 20_000_00, 500_00).request.downPayment).toBe(2_000_00);
+});
+
 test("a plan that the price rules out gives the reason", () => {
   expect(quotePlan(PLAN, 1_100_00)).toEqual({
     refusal: { code: "financed_below_minimum", financed: 990_00, minimum: 1_000_00 },

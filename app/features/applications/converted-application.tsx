@@ -3,6 +3,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import Percent from "lucide-react-native/icons/percent";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ACCOUNT_ROUTES } from "../../navigation/account-routes.ts";
 import { Button } from "../../ui/button.tsx";
 import { Card } from "../../ui/card.tsx";
 import { EmptyState } from "../../ui/empty-state.tsx";
@@ -13,8 +14,6 @@ import { ScreenBody } from "../../ui/screen-body.tsx";
 import { Timeline } from "../../ui/timeline.tsx";
 import { isLoanApplication } from "./loan-application.ts";
 import { listTimelineSteps } from "./timeline-steps.ts";
-
-const ACCOUNT_ROUTES = { loan: "Loan", line: "CreditLine" } as const;
 
 export function ConvertedApplication({
   application,
@@ -32,7 +31,9 @@ export function ConvertedApplication({
       footer={
         <Button
           label={t(`applications.converted.${kind}.action`)}
-          onPress={() => navigation.dispatch(StackActions.replace(ACCOUNT_ROUTES[kind], { id: accountId }))}
+          onPress={() =>
+            navigation.dispatch(StackActions.replace(ACCOUNT_ROUTES[application.product], { id: accountId }))
+          }
         />
       }
     >

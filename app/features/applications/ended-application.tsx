@@ -4,13 +4,23 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../ui/button.tsx";
 import { Card } from "../../ui/card.tsx";
 import { EmptyState } from "../../ui/empty-state.tsx";
-import { EmptyIllustration } from "../../ui/illustrations/states.tsx";
+import {
+  EmptyIllustration,
+  PendingIllustration,
+  SearchIllustration,
+} from "../../ui/illustrations/states.tsx";
 import { Stack } from "../../ui/layout.tsx";
 import { Notice } from "../../ui/notice.tsx";
 import { ScreenBody } from "../../ui/screen-body.tsx";
 import { Timeline } from "../../ui/timeline.tsx";
 import { listTimelineSteps } from "./timeline-steps.ts";
 import { useApplyAgain } from "./use-apply-again.ts";
+
+const ILLUSTRATIONS = {
+  rejected: SearchIllustration,
+  expired: PendingIllustration,
+  cancelled: EmptyIllustration,
+};
 
 interface EndedApplicationProps {
   application: Application;
@@ -26,7 +36,7 @@ export function EndedApplication({ application, status }: EndedApplicationProps)
     >
       <Stack>
         <EmptyState
-          illustration={EmptyIllustration}
+          illustration={ILLUSTRATIONS[status]}
           title={t(`applications.${status}.title`)}
           message={t(`applications.${status}.message`)}
         />

@@ -1,5 +1,7 @@
 import type { Offer } from "@lending/core/api/offers.ts";
 import type { LoanType } from "@lending/core/loan/facts.ts";
+import { quoteLoan } from "@lending/core/loan/quote.ts";
+import { toLoanTerms } from "@lending/core/loan/request.ts";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,6 +14,7 @@ import { Notice } from "../../ui/notice.tsx";
 import { Disclosure } from "./disclosure.tsx";
 import { applyOfferedRate, type LoanSelection, toApplicationRequest } from "./loan-selection.ts";
 import { MonthlyPaymentCard } from "./monthly-payment-card.tsx";
+import { QuoteTotals } from "./quote-figures.tsx";
 import { RateChangeNotice } from "./rate-change-notice.tsx";
 import { ReviewBody, type Submission } from "./review-body.tsx";
 
@@ -42,7 +45,9 @@ export function LoanReview({ selection, offer, submission }: LoanReviewProps): R
       }
     >
       <Stack>
-        <MonthlyPaymentCard label={t("loans.terms.monthlyPayment")} request={request} />
+        <MonthlyPaymentCard label={t("loans.terms.monthlyPayment")} request={request}>
+          <QuoteTotals quote={quoteLoan(toLoanTerms(request))} downPayment={request.downPayment} />
+        </MonthlyPaymentCard>
         <Answers selection={selection} />
         <Notice message={t("applications.review.noObligation")} />
       </Stack>

@@ -1,4 +1,6 @@
 import type { PlanQuote, ProductPlan } from "@lending/core/loan/product-plan.ts";
+import type { LoanRequestRefusal } from "@lending/core/loan/request.ts";
+import { subtractAmounts } from "@lending/core/money.ts";
 import type { TFunction } from "i18next";
 import { describeRefusal } from "../../i18n/describe-refusal.ts";
 import type { ChoiceOption } from "../../ui/choice.tsx";
@@ -19,7 +21,7 @@ export function toPlanOption(t: TFunction, plan: ProductPlan, planQuote?: PlanQu
     return {
       ...option,
       isDisabled: true,
-      details: <Text variant="caption">{describeRefusal(t, planQuote.refusal)}</Text>,
+      details: <Text variant="caption">{describePlanRefusal(t, planQuote.refusal)}</Text>,
     };
   }
   return {
@@ -27,4 +29,11 @@ export function toPlanOption(t: TFunction, plan: ProductPlan, planQuote?: PlanQu
     trailing: <MonthlyAmount amount={planQuote.quote.monthlyPayment} />,
     details: <QuoteTotals quote={planQuote.quote} downPayment={planQuote.request.downPayment} />,
   };
+}
+
+/** The usual reason repeats on most plans, so it is shorter here than as a field's error. */
+function describePlanRefusal(t: TFunction, refusal: LoanRequestRefusal): string {
+  if (refusal.code !== "financed_over_maximum") return describeRefusal(t, refusal);
+  const { financed, maximum } = refusal;
+  return t("applications.productForm.overLimit", { excess: subtractAmounts(financed, maximum), maximum });
 }

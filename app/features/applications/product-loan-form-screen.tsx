@@ -40,10 +40,10 @@ function ProductLoanForm({ plans }: { plans: ProductPlan[] }): ReactNode {
   });
   const excess = getExcessPrice(priceText);
 
-  // The price is valid or not for a plan and a down payment, so its error follows both.
+  // The fields are valid only in combination, and the form revalidates just the one that was edited.
   useEffect(() => {
-    if (isSubmitted) void trigger("priceText");
-  }, [isSubmitted, trigger, downPaymentText, planKey]);
+    if (isSubmitted) void trigger();
+  }, [isSubmitted, trigger, priceText, downPaymentText, planKey]);
 
   function quoteChosenPlan(values: ProductLoanValues): PlanQuote | undefined {
     const chosenPlan = plans.find((plan) => getPlanKey(plan) === values.planKey);

@@ -1,5 +1,5 @@
 import type { ApplicationRequest } from "@lending/core/api/applications.ts";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "../../navigation/params.ts";
 import { useDraft } from "../../runtime/use-draft.ts";
@@ -13,8 +13,11 @@ import type { Submission } from "./review-body.tsx";
 
 export function ReviewScreen({ navigation, route: { params } }: ScreenProps<"ApplicationReview">): ReactNode {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useSubmitApplication();
+  const { mutate, reset, isPending, error } = useSubmitApplication();
   const drafts = { product: useDraft(PRODUCT_LOAN_DRAFT), moto: useDraft(MOTORCYCLE_LOAN_DRAFT) };
+
+  // The customer leaves to resolve a refusal, so its error is stale when they return.
+  useEffect(() => navigation.addListener("blur", reset), [navigation, reset]);
 
   function submitApplication(body: ApplicationRequest): void {
     mutate(

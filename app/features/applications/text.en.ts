@@ -17,6 +17,7 @@ export const applications = {
     plan: "Choose a plan",
     planHint: "Enter the price to see what each one costs.",
     planRates: "{{monthlyRate, percent}} monthly interest · {{downPaymentRate, percent}} down",
+    overLimit: "You'd borrow {{excess, money}} over the {{maximum, limit}} limit.",
     planRequired: "Choose a plan that fits this price.",
   },
   motoForm: {

@@ -21,6 +21,7 @@ export const applications: Translation<typeof english> = {
     plan: "Pumili ng plano",
     planHint: "Ilagay ang presyo para makita ang halaga ng bawat isa.",
     planRates: "{{monthlyRate, percent}} buwanang interes · {{downPaymentRate, percent}} down",
+    overLimit: "Sobra nang {{excess, money}} sa {{maximum, limit}} na limit ang hihiramin mo.",
     planRequired: "Pumili ng planong puwede sa presyong ito.",
   },
   motoForm: {
