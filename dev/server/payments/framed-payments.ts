@@ -15,6 +15,8 @@ export function allowFramedPayments(http: FastifyInstance, appReturnUrl: string)
   http.addHook("onSend", (request, reply, payload, done) => {
     if (!isFramedPayment(request) || typeof payload !== "string") return done(null, payload);
     allowLocalFraming(reply);
+    // Helmet's "?1" gives the frame its own process, where under Playwright a redirect sometimes leaves it blank.
+    reply.header("origin-agent-cluster", "?0");
     done(null, payload.replaceAll(appReturnUrl, RETURN_PAGE_PATH));
   });
 
