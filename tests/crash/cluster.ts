@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
+import { setTimeout as sleep } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
+import { SECOND_MS } from "@lending/core/day.ts";
 import { sql } from "kysely";
 import { startDevServerProcess } from "../support/server-process.ts";
 import type { World } from "../support/world.ts";
@@ -25,8 +27,14 @@ export async function startClusterNode(world: World, name: string) {
 
   return {
     url: serverProcess.url,
-    getOutput: () => serverProcess.getOutput(),
     isListening: () => !isRestarting,
+
+    /** Waits first, because a log line can arrive after the reply. */
+    readLastFailure: async () => {
+      await sleep(SECOND_MS);
+      const lines = serverProcess.getOutput().split("\n");
+      return lines.findLast((line) => line.includes("Request failed"));
+    },
 
     killAndRestart: async () => {
       isRestarting = true;

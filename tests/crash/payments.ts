@@ -29,7 +29,7 @@ export async function makePayment(run: CrashRun, account: Account) {
 /** A cut also reaches the simulated provider's pool. The repayment then fails, and the customer starts another. */
 async function startRepayment(run: CrashRun, account: Account, amount: Centavos) {
   const headers = {
-    authorization: `Bearer ${await account.customer.getAccessToken()}`,
+    authorization: `Bearer ${account.customer.getAccessToken()}`,
     "idempotency-key": randomUUID(),
   };
   const repayment = await postUntilAnswered(run, "/repayments", { ...account.target, amount }, headers);
@@ -59,11 +59,7 @@ async function postUntilAnswered(run: CrashRun, path: string, body: object, head
       .catch(() => undefined);
     if (response && response.status < 300) return response.body;
     if (response && response.status !== 503) {
-      const logLine = node
-        .getOutput()
-        .split("\n")
-        .findLast((line) => line.includes("Request failed"));
-      assert.fail(`POST ${path} answered ${JSON.stringify(response.body)}. Last failure logged: ${logLine}`);
+      assert.fail(`POST ${path} answered ${JSON.stringify(response.body)}\n${await node.readLastFailure()}`);
     }
     run.countEvent(response ? "requests retried after a 503" : "requests retried after a lost connection");
     await sleep(RETRY_DELAY_MS);

@@ -13,6 +13,7 @@ export function createClient(simulation: Simulation, getCredential?: () => strin
     const reply = await http.inject({ method, url, body, headers: { ...authorization, ...headers } });
     const description = `${method} ${url} answered ${reply.statusCode}: ${reply.body}`;
     simulation.countEvent("requests");
+    simulation.host.assertNoErrorLogged();
     assert(reply.statusCode < 500, description);
     return { isSuccess: reply.statusCode < 300, body: reply.body && reply.json(), description };
   }

@@ -18,7 +18,7 @@ import type { Simulation } from "./simulation.ts";
 import { createStandIns } from "./stand-ins.ts";
 import { createTimeline } from "./timeline.ts";
 
-export interface SimulationOptions {
+interface SimulationOptions {
   seed: number;
   customerCount: number;
   monthCount: number;

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { inspect } from "node:util";
 import { parseDevConfig } from "@lending/dev-server/dev-config.ts";
 import { buildServer, type Server } from "@lending/server/build-server.ts";
 import type { Ports } from "@lending/server/ports.ts";
@@ -27,14 +28,19 @@ export async function startServerHost(databaseUrl: string, ports: Ports) {
     return server;
   }
 
+  function assertNoErrorLogged() {
+    assert(loggedErrors.length === 0, `The server logged ${inspect(loggedErrors[0])}`);
+  }
+
   await start();
   return {
+    assertNoErrorLogged,
     start,
     stop,
     getServer,
     runDueWork: async () => {
       await getServer().scheduler.runDueWork();
-      assert.deepEqual(loggedErrors, []);
+      assertNoErrorLogged();
     },
     [Symbol.asyncDispose]: stop,
   };

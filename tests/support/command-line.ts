@@ -6,8 +6,8 @@ export function parseIntegerOptions<Name extends string>(defaults: Record<Name, 
     Object.keys(defaults).map((name) => [name, { type: "string" } as const]),
   );
   const entries = Object.entries(parseArgs({ options }).values).map(([name, text]) => {
-    if (!/^\d{1,15}$/.test(String(text)))
-      throw new Error(`--${name} must be a whole number, received "${text}"`);
+    if (!/^\d{1,9}$/.test(String(text)))
+      throw new Error(`--${name} must be an integer from 0 to 999999999, received "${text}"`);
     return [name, Number(text)];
   });
   return { ...defaults, ...Object.fromEntries(entries) } as Record<Name, number>;

@@ -50,7 +50,7 @@ async function signUp(simulation: Simulation, phone: string) {
   await anonymousClient.post("/auth/request-otp", { phone });
   const [code] = /\d{6}/.exec(latestSmsByPhone.get(phone)!)!;
   const { user, refreshToken } = await anonymousClient.post("/auth/verify-otp", { phone, code });
-  const claims = await verifyRefreshToken(host.getServer().context, refreshToken);
+  const claims = verifyRefreshToken(host.getServer().context, refreshToken);
   const customer: Customer = {
     id: user.id,
     client: createClient(simulation, () => signAccessToken(host.getServer().context, claims!)),

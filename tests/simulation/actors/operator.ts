@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@lending/core/day.ts";
 import { CompiledQuery } from "kysely";
 import { drawFutureTime, type Simulation } from "../simulation.ts";
 import { getNextDueWorkTime } from "./server.ts";
@@ -27,7 +28,8 @@ export async function callOpsFunction(simulation: Simulation, call: string, para
   const [{ result }] = await runOperatorSql(simulation, `select ops.${call} as result`, parameters);
   countEvent(`ops.${call.split("(")[0]}`);
   if (restartAtMs) countEvent("ops calls while the server was off");
-  await timeline.sleepUntil(restartAtMs ?? timeline.getTime() + 1);
+  // Queued right behind that due work, so that no check runs before the caller has updated the model.
+  await timeline.sleepUntil(restartAtMs ?? getNextDueWorkTime(timeline.getTime() - MINUTE_MS));
   return result;
 }
 

@@ -28,7 +28,7 @@ export async function checkFinalBooks(simulation: Simulation) {
 async function checkBooks(simulation: Simulation) {
   const { host, db, countEvent } = simulation;
   await host.runDueWork();
-  assert.deepEqual(await auditBooks(host.getServer().context), []);
+  assert.deepEqual(await auditBooks(host.getServer().context), [], "The audit found discrepancies");
   await assertJournalMatchesModel(simulation);
   await assertInvariants(db);
   countEvent("checks of the whole book");

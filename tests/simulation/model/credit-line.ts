@@ -10,7 +10,7 @@ import {
 } from "./arithmetic.ts";
 import { type CreditLine, type Customer, listCreditedPayments, type Purchase } from "./records.ts";
 
-export const CASHBACK_CAP = 1_250_00;
+const CASHBACK_CAP = 1_250_00;
 
 interface Debt {
   unpaid: number;
