@@ -10,6 +10,7 @@ import type { DraftDefinition } from "../../runtime/draft.ts";
 import { useDraft, useDraftForm } from "../../runtime/use-draft.ts";
 import { Button } from "../../ui/button.tsx";
 import { HeroCard } from "../../ui/card.tsx";
+import { ErrorNotice } from "../../ui/error-notice.tsx";
 import { Field } from "../../ui/form/field.tsx";
 import { HeroAmount } from "../../ui/hero-amount.tsx";
 import { Stack } from "../../ui/layout.tsx";
@@ -52,11 +53,11 @@ export function PayoutForm({
   });
 
   function requestPayout(): void {
+    setIsReviewing(false);
     mutation.mutate(
       { body: { ...destination, depositId } },
       {
         onSuccess: ({ id }) => {
-          setIsReviewing(false);
           discardDraft();
           navigation.replace("Payout", { id });
         },
@@ -65,7 +66,16 @@ export function PayoutForm({
   }
 
   return (
-    <ScreenBody footer={<Button label={t("common.continue")} requiresConnection onPress={openReview} />}>
+    <ScreenBody
+      footer={
+        <Button
+          label={t("common.continue")}
+          requiresConnection
+          isBusy={mutation.isPending}
+          onPress={openReview}
+        />
+      }
+    >
       <HeroCard>
         <View>
           <HeroAmount label={t("payouts.form.amount")} amount={amount} />
@@ -98,11 +108,11 @@ export function PayoutForm({
         />
         {accountName && <Notice icon={ShieldCheck} message={t("payouts.form.ownAccount", { accountName })} />}
       </Stack>
+      <ErrorNotice error={mutation.error} onRetry={openReview} />
       <Sheet isOpen={isReviewing} title={t("payouts.review.title")} onClose={() => setIsReviewing(false)}>
         <PayoutReview
           amount={amount}
           destination={destination}
-          mutation={mutation}
           onUnlocked={requestPayout}
           onChange={() => setIsReviewing(false)}
         />

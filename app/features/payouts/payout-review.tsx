@@ -4,12 +4,10 @@ import { useTranslation } from "react-i18next";
 import { useDevice } from "../../runtime/contexts.ts";
 import { Button } from "../../ui/button.tsx";
 import { Card } from "../../ui/card.tsx";
-import { ErrorNotice } from "../../ui/error-notice.tsx";
 import { Stack } from "../../ui/layout.tsx";
 import { Notice } from "../../ui/notice.tsx";
 import { Row } from "../../ui/row.tsx";
 import { Caption } from "../../ui/text.tsx";
-import type { PayoutMutation } from "./queries.ts";
 
 export interface PayoutDestination {
   institution: string;
@@ -19,19 +17,12 @@ export interface PayoutDestination {
 interface PayoutReviewProps {
   amount: Centavos;
   destination: PayoutDestination;
-  mutation: PayoutMutation;
   /** The customer has confirmed, and passed the phone's own unlock. */
   onUnlocked: () => void;
   onChange: () => void;
 }
 
-export function PayoutReview({
-  amount,
-  destination,
-  mutation,
-  onUnlocked,
-  onChange,
-}: PayoutReviewProps): ReactNode {
+export function PayoutReview({ amount, destination, onUnlocked, onChange }: PayoutReviewProps): ReactNode {
   const { t } = useTranslation();
   const device = useDevice();
   const [isUnlockRefused, setIsUnlockRefused] = useState(false);
@@ -51,14 +42,8 @@ export function PayoutReview({
       </Card>
       <Caption>{t("payouts.review.warning")}</Caption>
       {isUnlockRefused && <Notice tone="danger" message={t("payouts.review.unlockRefused")} />}
-      <ErrorNotice error={mutation.error} />
       <Stack gap="sm">
-        <Button
-          label={t("payouts.review.confirm")}
-          requiresConnection
-          isBusy={mutation.isPending}
-          onPress={confirmPayout}
-        />
+        <Button label={t("payouts.review.confirm")} requiresConnection onPress={confirmPayout} />
         <Button variant="text" label={t("common.change")} onPress={onChange} />
       </Stack>
     </>

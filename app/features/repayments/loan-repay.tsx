@@ -96,6 +96,7 @@ function LoanPreview({ preview }: { preview: LoanPaymentPreview }): ReactNode {
       {preview.interestSaved > 0 && (
         <Row
           label={t("repayments.preview.interestSaved")}
+          hint={preview.closesLoan ? undefined : t("repayments.preview.interestSavedHint")}
           value={<Money color="positive" amount={preview.interestSaved} />}
         />
       )}

@@ -42,6 +42,7 @@ export const repayments = {
     after: "After you pay",
     leftToPay: "Left to pay",
     interestSaved: "Interest saved",
+    interestSavedHint: "Comes off the end of your loan",
     interestCost: "Interest you'd be charged",
     statement: "{{periodEnd, day}} statement",
     forecastNote: "If you pay nothing more and buy nothing more.",

@@ -45,6 +45,7 @@ export const repayments: Translation<typeof english> = {
     after: "Pagkabayad mo",
     leftToPay: "Matitira",
     interestSaved: "Tipid sa interes",
+    interestSavedHint: "Ibabawas sa dulo ng loan mo",
     interestCost: "Interes na sisingilin",
     statement: "Statement sa {{periodEnd, day}}",
     forecastNote: "Kung wala ka nang ibang ibabayad o bibilhin.",
