@@ -15,7 +15,7 @@ subscribe("fastify.initialization", ({ fastify }) => {
 
 const { world, owner, examples } = await startApiWalk();
 const operationKeys = new Set(examples.map(({ operation }) => operation.key));
-const accessToken = await owner.customer.getAccessToken();
+const accessToken = owner.customer.getAccessToken();
 const invalidCredentials = Object.entries({
   ...(await createInvalidTokens()),
   ...(await createInvalidKeys()),
@@ -23,7 +23,7 @@ const invalidCredentials = Object.entries({
 
 async function createInvalidTokens() {
   const { clock, config } = world.server.context;
-  const principal = await verifyAccessToken({ clock, config }, accessToken);
+  const principal = verifyAccessToken({ clock, config }, accessToken);
   const earlierClock = { now: () => new Date(clock.now().getTime() - HOUR_MS) };
   const otherConfig = { ...config, tokenSecret: "another-secret-of-32-or-more-characters" };
   const [header, payload] = accessToken.split(".");
@@ -33,8 +33,8 @@ async function createInvalidTokens() {
   await deletedCustomer.api.delete("/me");
   return {
     "an empty token": "",
-    "an expired token": await signAccessToken({ clock: earlierClock, config }, principal),
-    "a token signed with another secret": await signAccessToken({ clock, config: otherConfig }, principal),
+    "an expired token": signAccessToken({ clock: earlierClock, config }, principal),
+    "a token signed with another secret": signAccessToken({ clock, config: otherConfig }, principal),
     "a token without its signature": `${header}.${payload}.`,
     'a token with the algorithm "none"': `${Buffer.from('{"alg":"none"}').toString("base64url")}.${payload}.`,
     "a refresh token": owner.customer.refreshToken,

@@ -118,7 +118,7 @@ test.each([...jsonBodyCases, ...listOperationCases(({ maxBodyBytes }) => maxBody
   "%s refuses a body one byte over its limit, without reading it",
   async (_title, { operation, request }) => {
     const { auth, method, maxBodyBytes = 16 * 1024 } = operation;
-    const credential = auth === "store" ? owner.store.key : await owner.customer.getAccessToken();
+    const credential = auth === "store" ? owner.store.key : owner.customer.getAccessToken();
     const problem = await announceBody(
       server.url + buildUrl(operation, request),
       method,

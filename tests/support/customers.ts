@@ -55,7 +55,7 @@ export async function signIn(
     code,
     ...options,
   });
-  const claims = await verifyRefreshToken(world.server.context, refreshToken);
+  const claims = verifyRefreshToken(world.server.context, refreshToken);
   const getAccessToken = () => signAccessToken(world.server.context, claims!);
   const api = createApiClient(world.url, getAccessToken);
   return { id: claims!.userId, phone, user, accessToken, refreshToken, getAccessToken, api };

@@ -26,11 +26,11 @@ export async function openSocket({ url }: { url: string }, options?: ClientOptio
 /** Resolves once the server has answered `ready`. The socket closes with the server. */
 export async function connectLive(
   server: { url: string },
-  customer: { getAccessToken: () => string | Promise<string> },
+  customer: { getAccessToken: () => string },
   options?: ClientOptions,
 ) {
   const live = await openSocket(server, options);
-  live.socket.send(JSON.stringify({ token: await customer.getAccessToken() }));
+  live.socket.send(JSON.stringify({ token: customer.getAccessToken() }));
   await live.waitForMessage({ type: "ready" });
   return live;
 }

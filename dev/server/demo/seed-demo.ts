@@ -2,7 +2,7 @@ import { addDays, DAY_MS, getStartOfDay, toManilaDay } from "@lending/core/day.t
 import type { DevServer } from "../dev-server.ts";
 import { DEMO_CUSTOMERS } from "./customers.ts";
 import { seedOffers } from "./offers.ts";
-import { replayHistory } from "./replay-history.ts";
+import { type History, replayHistories } from "./replay-history.ts";
 import { registerCustomer } from "./steps/customers.ts";
 import { startDemoRaffle } from "./steps/operator.ts";
 import { seedStores } from "./stores.ts";
@@ -15,10 +15,12 @@ export async function seedDemo({ context, devDb, scheduler }: DevServer): Promis
   await seedOffers(context.db);
   await seedStores(context.db);
   await startDemoRaffle(context.db, getStartOfDay(addDays(toManilaDay(now), -RAFFLE_START_DAYS_AGO)));
+  const historiesByUser = new Map<string, History>();
   for (const customer of DEMO_CUSTOMERS) {
     const registeredAt = new Date(now.getTime() - customer.registeredDaysAgo * DAY_MS);
     const userId = await registerCustomer(context, customer, registeredAt);
-    if (customer.history) await replayHistory({ ...context, devDb, userId }, customer.history);
+    if (customer.history) historiesByUser.set(userId, customer.history);
   }
+  await replayHistories({ ...context, devDb }, historiesByUser);
   await scheduler.runDueWork();
 }

@@ -7,6 +7,6 @@ export async function authenticateCustomer(
   context: Context,
   accessToken: string,
 ): Promise<CustomerPrincipal | undefined> {
-  const principal = await verifyAccessToken(context, accessToken);
+  const principal = verifyAccessToken(context, accessToken);
   return principal && (await hasSession(context.db, principal.sessionId)) ? principal : undefined;
 }

@@ -28,7 +28,7 @@ export async function startSession(tx: Transaction, userId: string): Promise<Ref
 }
 
 export async function refreshSession(context: Context, refreshToken: string): Promise<Tokens> {
-  const claims = await verifyRefreshToken(context, refreshToken);
+  const claims = verifyRefreshToken(context, refreshToken);
   const nextClaims = claims && (await runTransaction(context, (tx) => rotateToken(tx, claims)));
   if (!nextClaims) throw createUnauthorizedError();
   return signTokens(context, nextClaims);

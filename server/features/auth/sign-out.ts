@@ -10,7 +10,7 @@ type SessionFilter = (eb: ExpressionBuilder<DB, "sessions">) => Expression<SqlBo
 
 /** Succeeds for a token that is invalid or already signed out, so that a retry is safe. */
 export async function signOut(context: Context, refreshToken: string): Promise<void> {
-  const claims = await verifyRefreshToken(context, refreshToken);
+  const claims = verifyRefreshToken(context, refreshToken);
   if (!claims) return;
   await runTransaction(context, (tx) =>
     endSessions(tx, claims.userId, (eb) => eb("id", "=", claims.sessionId)),

@@ -1,7 +1,6 @@
-import { subtle, type webcrypto } from "node:crypto";
 import type { Tokens } from "@lending/core/api/auth.ts";
-import { MINUTE_MS } from "@lending/core/day.ts";
-import { errors, jwtVerify, type JWTVerifyOptions, SignJWT } from "jose";
+import { SECOND_MS } from "@lending/core/day.ts";
+import { createSigner, createVerifier, TokenError } from "fast-jwt";
 import type { Context } from "../../context.ts";
 import type { CustomerPrincipal } from "../../http/authentication.ts";
 
@@ -10,82 +9,70 @@ export interface RefreshClaims extends CustomerPrincipal {
   generation: number;
 }
 
-interface Payload {
-  sub: string;
-  sid: string;
-}
+type Payload = { sub: string; sid: string } & (
+  | { aud: "access"; exp: number }
+  | { aud: "refresh"; gen: number }
+);
+
+type Verifier = (token: string) => Payload;
 
 type TokenContext = Pick<Context, "config" | "clock">;
 
-const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
+const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 const ALGORITHM = "HS256";
 
-/** Given anything but a CryptoKey, jose imports the secret again on every request. */
-const keysBySecret = new Map<string, Promise<webcrypto.CryptoKey>>();
+/** Creating a verifier costs more than using one. */
+const verifiersBySecret = new Map<string, Verifier>();
 
-export async function signTokens(context: TokenContext, claims: RefreshClaims): Promise<Tokens> {
-  const refreshToken = await new SignJWT({
-    sub: claims.userId,
-    sid: claims.sessionId,
-    gen: claims.generation,
-  })
-    .setProtectedHeader({ alg: ALGORITHM })
-    .setAudience("refresh")
-    .sign(await getSigningKey(context));
-  return { accessToken: await signAccessToken(context, claims), refreshToken };
+export function signTokens(context: TokenContext, claims: RefreshClaims): Tokens {
+  const { userId, sessionId, generation } = claims;
+  return {
+    accessToken: signAccessToken(context, claims),
+    refreshToken: signToken(context, { sub: userId, sid: sessionId, aud: "refresh", gen: generation }),
+  };
 }
 
-export async function signAccessToken(
-  context: TokenContext,
-  { userId, sessionId }: CustomerPrincipal,
-): Promise<string> {
-  return new SignJWT({ sub: userId, sid: sessionId })
-    .setProtectedHeader({ alg: ALGORITHM })
-    .setAudience("access")
-    .setExpirationTime(new Date(context.clock.now().getTime() + ACCESS_TOKEN_LIFETIME_MS))
-    .sign(await getSigningKey(context));
+export function signAccessToken(context: TokenContext, { userId, sessionId }: CustomerPrincipal): string {
+  const exp = getEpochSeconds(context) + ACCESS_TOKEN_LIFETIME_SECONDS;
+  return signToken(context, { sub: userId, sid: sessionId, aud: "access", exp });
 }
 
 /** Checks the signature and the expiry, but not that the session still exists. */
-export async function verifyAccessToken(
-  context: TokenContext,
-  token: string,
-): Promise<CustomerPrincipal | undefined> {
-  const payload = await verifyToken<Payload>(context, token, "access");
-  return payload && { userId: payload.sub, sessionId: payload.sid };
+export function verifyAccessToken(context: TokenContext, token: string): CustomerPrincipal | undefined {
+  const payload = verifySignature(context, token);
+  const isValid = payload?.aud === "access" && getEpochSeconds(context) < payload.exp;
+  return isValid ? { userId: payload.sub, sessionId: payload.sid } : undefined;
 }
 
 /** Checks the signature. The session's row holds the expiry and the current generation. */
-export async function verifyRefreshToken(
-  context: TokenContext,
-  token: string,
-): Promise<RefreshClaims | undefined> {
-  const payload = await verifyToken<Payload & { gen: number }>(context, token, "refresh");
-  return payload && { userId: payload.sub, sessionId: payload.sid, generation: payload.gen };
+export function verifyRefreshToken(context: TokenContext, token: string): RefreshClaims | undefined {
+  const payload = verifySignature(context, token);
+  if (payload?.aud !== "refresh") return undefined;
+  return { userId: payload.sub, sessionId: payload.sid, generation: payload.gen };
 }
 
-async function verifyToken<Claims>(
-  context: TokenContext,
-  token: string,
-  audience: string,
-): Promise<Claims | undefined> {
-  const options: JWTVerifyOptions = { algorithms: [ALGORITHM], audience, currentDate: context.clock.now() };
+function signToken({ config }: TokenContext, payload: Payload): string {
+  return createSigner({ key: config.tokenSecret, algorithm: ALGORITHM, noTimestamp: true })(payload);
+}
+
+function verifySignature({ config }: TokenContext, token: string): Payload | undefined {
   try {
-    const { payload } = await jwtVerify<Claims>(token, await getSigningKey(context), options);
-    return payload;
+    return getVerifier(config.tokenSecret)(token);
   } catch (error) {
-    if (error instanceof errors.JOSEError) return undefined;
+    if (error instanceof TokenError) return undefined;
     throw error;
   }
 }
 
-function getSigningKey({ config: { tokenSecret } }: TokenContext): Promise<webcrypto.CryptoKey> {
-  const key =
-    keysBySecret.get(tokenSecret) ??
-    subtle.importKey("raw", Buffer.from(tokenSecret), { name: "HMAC", hash: "SHA-256" }, false, [
-      "sign",
-      "verify",
-    ]);
-  keysBySecret.set(tokenSecret, key);
-  return key;
+/** It ignores the expiry, which fast-jwt would compare with the system's time instead of the injected clock's. */
+function getVerifier(secret: string): Verifier {
+  const verifier =
+    verifiersBySecret.get(secret) ??
+    createVerifier({ key: secret, algorithms: [ALGORITHM], ignoreExpiration: true });
+  verifiersBySecret.set(secret, verifier);
+  return verifier;
+}
+
+function getEpochSeconds({ clock }: TokenContext): number {
+  return Math.floor(clock.now().getTime() / SECOND_MS);
 }

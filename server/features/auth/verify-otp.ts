@@ -35,7 +35,7 @@ export async function verifyOtp(
     return { claims: await startSession(tx, userId), user: await readUser(tx.db, userId) };
   });
   if (result instanceof RefusalError) throw result;
-  return { ...(await signTokens(context, result.claims)), user: result.user };
+  return { ...signTokens(context, result.claims), user: result.user };
 }
 
 /** A refused code is returned and not thrown, so that the failed attempt commits. */

@@ -10,7 +10,7 @@ const MAX_INPUT_SIDE_PIXELS = 10_000;
 const MAX_OUTPUT_SIDE_PIXELS = 2000;
 const MAX_QUEUED_PHOTOS = 16;
 
-/** One at a time: a decode can hold the whole bitmap, and it occupies a thread of the pool that verifies tokens. */
+/** One at a time, because a decode can hold the whole bitmap. */
 const runQueued = createWorkQueue(MAX_QUEUED_PHOTOS);
 
 // No image is processed twice, so the cache would only retain memory.

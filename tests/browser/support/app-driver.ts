@@ -24,7 +24,7 @@ export function createAppDriver(page: Page, world: World) {
     customer: Customer,
     { language = "en", ...settings }: Partial<Settings> & { language?: string } = {},
   ) {
-    const tokens = { accessToken: await customer.getAccessToken(), refreshToken: customer.refreshToken };
+    const tokens = { accessToken: customer.getAccessToken(), refreshToken: customer.refreshToken };
     const items = {
       "customer.id": customer.id,
       "secret:tokens": JSON.stringify(tokens),

@@ -19,7 +19,7 @@ export interface NewCustomer {
   kycStatus: "pending" | "verified";
 }
 
-const DEFAULT_PROFILE: Omit<KycRequest, "fullName"> = {
+export const DEFAULT_PROFILE: Omit<KycRequest, "fullName"> = {
   birthDate: toDay("1990-05-20"),
   barangayCode: "1381000001",
   street: "12 Halimbawa Street",
