@@ -1,5 +1,8 @@
 import type { Rate } from "./rate.ts";
 
+/** In the order that the app lists them. */
+export const PRODUCT_TYPES = ["product", "credit", "moto", "deposit"] as const;
+
 export type OfferRefusal =
   | { code: "product_not_offered" }
   | { code: "term_not_offered" }

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { isDay } from "../day.ts";
 import { fromPesos, isCentavos } from "../money.ts";
+import { PRODUCT_TYPES } from "../offer.ts";
 import { isRate, RATE_PATTERN, trimTrailingZeros } from "../rate.ts";
 
 const MAX_REQUEST_AMOUNT = fromPesos(1_000_000_000);
@@ -27,7 +28,7 @@ export const daySchema = z.string().refine(isDay, "Expected a calendar day as YY
 
 export const instantSchema = z.iso.datetime({ offset: true });
 
-export const productSchema = z.enum(["product", "credit", "moto", "deposit"]);
+export const productSchema = z.enum(PRODUCT_TYPES);
 export type ProductType = z.output<typeof productSchema>;
 
 /** One line of a person's text. PostgreSQL cannot store NUL or a lone surrogate. */

@@ -1,5 +1,6 @@
 import type { Issuer, Offers } from "@lending/core/api/offers.ts";
 import type { ProductType } from "@lending/core/api/schemas.ts";
+import { PRODUCT_TYPES } from "@lending/core/offer.ts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { IssuerDetails } from "../../ui/issuer-details.tsx";
@@ -7,8 +8,6 @@ import { Stack } from "../../ui/layout.tsx";
 import { LoadedSection } from "../../ui/loaded.tsx";
 import { Heading } from "../../ui/text.tsx";
 import { useOffers } from "../products/queries.ts";
-
-const PRODUCTS: ProductType[] = ["product", "credit", "moto", "deposit"];
 
 /** The issuer of each product on offer, with its licence numbers and contact. */
 export function IssuerList(): ReactNode {
@@ -37,7 +36,7 @@ interface IssuerGroup {
 
 function groupByIssuer(offers: Offers): IssuerGroup[] {
   const groups: IssuerGroup[] = [];
-  for (const product of PRODUCTS) {
+  for (const product of PRODUCT_TYPES) {
     const issuer = offers[product]?.issuer;
     if (!issuer) continue;
     const group = groups.find((candidate) => candidate.issuer.id === issuer.id);
