@@ -50,6 +50,8 @@ export function PagedList<Item>({
       onEndReachedThreshold={1}
       // New rows arrive at the top, where the default would keep them scrolled out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
+      // A hardware keyboard or a switch can then scroll rows that are not controls.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       ListHeaderComponent={

@@ -29,7 +29,7 @@ const ID_CARD = `
 const SELFIE = `
   <rect width="960" height="960" fill="#E6E9FA"/>
   <g transform="translate(480 432) scale(1.6)">${PORTRAIT}</g>
-  <text x="480" y="860" text-anchor="middle" font-size="44" font-weight="700" fill="#FFFFFF">SAMPLE SELFIE</text>`;
+  <text x="480" y="852" text-anchor="middle" font-size="32" font-weight="700" fill="#FFFFFF">SAMPLE SELFIE</text>`;
 
 function createSvgUri(content: string): string {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="960" height="960" font-family="sans-serif">${content}</svg>`;

@@ -153,3 +153,8 @@
     text-align: left;
   }
 }
+
+/* react-native-web ignores `thumbColor` on a switch that is on, and paints it teal. */
+div:has(+ input[role="switch"]) {
+  background-color: white !important;
+}

@@ -10,6 +10,7 @@ import { useRuntime } from "../../runtime/contexts.ts";
 import { Button } from "../../ui/button.tsx";
 import { Confirmation } from "../../ui/confirmation.tsx";
 import { EmptyState } from "../../ui/empty-state.tsx";
+import { ErrorNotice } from "../../ui/error-notice.tsx";
 import { PendingIllustration } from "../../ui/illustrations/states.tsx";
 import { Stack } from "../../ui/layout.tsx";
 import { Notice } from "../../ui/notice.tsx";
@@ -37,6 +38,11 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">
     await sessions.signOut();
     showToast("success", t("account.deletion.done"));
   });
+
+  function confirmDeletion(): void {
+    setIsConfirming(false);
+    deletion.mutate();
+  }
 
   const refusal = deletion.error instanceof ApiError ? deletion.error.refusal : undefined;
   const resolutionTab = refusal && RESOLUTION_TABS[refusal.code];
@@ -69,6 +75,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">
             variant="danger"
             label={t("account.deletion.action")}
             requiresConnection
+            isBusy={deletion.isPending}
             onPress={() => setIsConfirming(true)}
           />
         }
@@ -85,6 +92,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">
           <Heading>{t("account.deletion.conditionsTitle")}</Heading>
           <Text color="textMuted">{t("account.deletion.conditions")}</Text>
         </Stack>
+        <ErrorNotice error={deletion.error} onRetry={deletion.mutate} />
       </ScreenBody>
       <Confirmation
         isOpen={isConfirming}
@@ -92,8 +100,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">
         title={t("account.deletion.confirmTitle")}
         message={t("account.deletion.confirmMessage")}
         confirmLabel={t("account.deletion.confirm")}
-        mutation={deletion}
-        onConfirm={deletion.mutate}
+        onConfirm={confirmDeletion}
         onClose={() => setIsConfirming(false)}
       />
     </Screen>

@@ -70,6 +70,12 @@ function UnsavedChangesGuard({ isActive }: { isActive: boolean }): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+
+  function discardChanges(): void {
+    setBlockedAction(undefined);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
   return (
     <Confirmation
       isOpen={blockedAction !== undefined}
@@ -77,7 +83,7 @@ function UnsavedChangesGuard({ isActive }: { isActive: boolean }): ReactNode {
       title={t("account.profile.discardTitle")}
       message={t("account.profile.discardMessage")}
       confirmLabel={t("account.profile.discard")}
-      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onConfirm={discardChanges}
       onClose={() => setBlockedAction(undefined)}
     />
   );

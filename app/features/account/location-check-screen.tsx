@@ -6,7 +6,7 @@ import { Button } from "../../ui/button.tsx";
 import { EmptyState } from "../../ui/empty-state.tsx";
 import { ErrorNotice } from "../../ui/error-notice.tsx";
 import { LocationIllustration } from "../../ui/illustrations/onboarding.tsx";
-import { SuccessIllustration } from "../../ui/illustrations/states.tsx";
+import { SearchIllustration } from "../../ui/illustrations/states.tsx";
 import { ScreenBody } from "../../ui/screen-body.tsx";
 import { Screen } from "../../ui/screen.tsx";
 import { useCheckLocation } from "./queries.ts";
@@ -37,7 +37,7 @@ export function LocationCheckScreen({ navigation }: ScreenProps<"LocationCheck">
         }
       >
         <EmptyState
-          illustration={isUnblocked ? SuccessIllustration : LocationIllustration}
+          illustration={isUnblocked ? LocationIllustration : SearchIllustration}
           title={t(`account.location.${status}.title`)}
           message={t(`account.location.${status}.message`)}
         >

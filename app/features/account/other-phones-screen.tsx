@@ -4,7 +4,8 @@ import type { ScreenProps } from "../../navigation/params.ts";
 import { Button } from "../../ui/button.tsx";
 import { EmptyState } from "../../ui/empty-state.tsx";
 import { ErrorNotice } from "../../ui/error-notice.tsx";
-import { SearchIllustration, SuccessIllustration } from "../../ui/illustrations/states.tsx";
+import { LockedPhoneIllustration } from "../../ui/illustrations/onboarding.tsx";
+import { SuccessIllustration } from "../../ui/illustrations/states.tsx";
 import { ScreenBody } from "../../ui/screen-body.tsx";
 import { Screen } from "../../ui/screen.tsx";
 import { useSignOutOthers } from "./queries.ts";
@@ -35,7 +36,7 @@ export function OtherPhonesScreen({ navigation }: ScreenProps<"OtherPhones">): R
           }
         >
           <EmptyState
-            illustration={SearchIllustration}
+            illustration={LockedPhoneIllustration}
             title={t("account.otherPhones.title")}
             message={t("account.otherPhones.message")}
           >

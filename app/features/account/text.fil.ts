@@ -20,7 +20,7 @@ export const account: Translation<typeof english> = {
     saved: "Na-update na ang profile mo",
     discardTitle: "Aalis nang hindi nase-save?",
     discardMessage: "Mananatili sa dati ang profile mo.",
-    discard: "Huwag i-save",
+    discard: "Itapon ang binago",
   },
   legal: {
     title: "Legal na pahayag",

@@ -78,7 +78,8 @@ export function AddressFields({ form: { control, setValue } }: ProfileFieldsProp
         label={t("kyc.street")}
         hint={t("kyc.streetHint")}
         validate={(street) => (street.trim() ? undefined : t("kyc.streetMissing"))}
-        autoComplete="address-line1"
+        autoComplete="street-address"
+        textContentType="streetAddressLine1"
         autoCapitalize="words"
         maxLength={MAX_STREET_LENGTH}
       />

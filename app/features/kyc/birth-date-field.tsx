@@ -55,7 +55,6 @@ export function BirthDateField({ control }: { control: Control<ProfileValues> })
               aria-label={t(`kyc.dateParts.${name}`)}
               placeholder={placeholder}
               inputMode="numeric"
-              autoComplete={`birthdate-${name}`}
               maxLength={placeholder.length}
               isInvalid={error !== undefined}
               value={value[name]}

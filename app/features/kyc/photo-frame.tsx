@@ -23,8 +23,9 @@ export function PhotoFrame({ caption, children }: { caption: string; children: R
   useAnnouncement(caption);
   return (
     <Stack gap="lg">
+      {/* Above the box, so that at large text the viewfinder and its button still fit on screen together. */}
+      <Text>{caption}</Text>
       <View style={[styles.frame, { backgroundColor: colors.sunken }]}>{children}</View>
-      <Text align="center">{caption}</Text>
     </Stack>
   );
 }

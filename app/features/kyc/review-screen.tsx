@@ -76,6 +76,8 @@ export function ReviewScreen({ navigation }: ScreenProps<"KycReview">): ReactNod
       >
         <ReviewerNote note={user?.reviewNote} />
         <ListCard>
+          <PhotoRow kind="id" onRetake={() => changeStep("id")} />
+          <PhotoRow kind="selfie" onRetake={() => changeStep("selfie")} />
           {FORM_STEPS.map((step) => (
             <SummaryRow
               key={step}
@@ -84,8 +86,6 @@ export function ReviewScreen({ navigation }: ScreenProps<"KycReview">): ReactNod
               onChange={() => changeStep(step)}
             />
           ))}
-          <PhotoRow kind="id" onRetake={() => changeStep("id")} />
-          <PhotoRow kind="selfie" onRetake={() => changeStep("selfie")} />
         </ListCard>
         <View>
           <Caption>{t("kyc.review.consent")}</Caption>

@@ -13,13 +13,14 @@ import { Loaded } from "../../ui/loaded.tsx";
 import { PagedList } from "../../ui/paged-list.tsx";
 import { Screen } from "../../ui/screen.tsx";
 import { FeedRow } from "./feed-row.tsx";
-import { useFeed, useMarkRead } from "./queries.ts";
+import { useDropLaterPagesOnExit, useFeed, useMarkRead } from "./queries.ts";
 
 export function FeedScreen({ navigation }: ScreenProps<"Notifications">): ReactNode {
   const { t } = useTranslation();
   const query = useFeed();
   const unreadIds = useUnreadIds(query.data ?? []);
   useReadReceipt(query.data?.[0]);
+  useDropLaterPagesOnExit();
   return (
     <Screen
       title={t("notifications.title")}

@@ -1,7 +1,10 @@
 import type { FeedItem } from "@lending/core/api/notifications.ts";
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { dropLaterPages } from "../../api/query-client.ts";
 import { type ApiMutation, useApiMutation } from "../../api/use-api-mutation.ts";
 import { useApiPages } from "../../api/use-api-query.ts";
+import { useSession } from "../../runtime/contexts.ts";
 
 export function useFeed(): UseInfiniteQueryResult<FeedItem[]> {
   return useApiPages("GET /notifications", {});
@@ -9,4 +12,13 @@ export function useFeed(): UseInfiniteQueryResult<FeedItem[]> {
 
 export function useMarkRead(): ApiMutation<"POST /notifications/read"> {
   return useApiMutation("POST /notifications/read", { invalidates: ["home", "notifications"] });
+}
+
+/** The feed stays subscribed for announcements, so each event would otherwise refetch every page scrolled to. */
+export function useDropLaterPagesOnExit(): void {
+  const { queryClient } = useSession();
+  useEffect(
+    () => () => void queryClient.setQueriesData({ queryKey: ["notifications"] }, dropLaterPages),
+    [queryClient],
+  );
 }

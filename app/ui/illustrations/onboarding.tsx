@@ -53,3 +53,21 @@ export function UpdateIllustration(props: IllustrationProps): ReactNode {
     </Canvas>
   );
 }
+
+/** A phone and a padlock. */
+export function LockedPhoneIllustration(props: IllustrationProps): ReactNode {
+  return (
+    <Canvas {...props} backdrop="actionTint">
+      <G transform="rotate(-8 68 58)">
+        <Rect x={42} y={14} width={50} height={88} rx={10} fill={indigo} />
+        <Rect x={48} y={22} width={38} height={70} rx={5} fill={paper} />
+        <Circle cx={67} cy={44} r={9} fill={coral} />
+        <Path d="M57 64h20M57 74h12" stroke={periwinkle} strokeWidth={4} />
+      </G>
+      <Path d="M94 70v-9a11 11 0 0 1 22 0v9" strokeWidth={4} stroke={indigo} />
+      <Rect x={85} y={69} width={40} height={33} rx={7} fill={mango} />
+      <Path d="M105 81v9" strokeWidth={4} />
+      <Sparkle x={124} y={34} scale={1.3} />
+    </Canvas>
+  );
+}

@@ -1,0 +1,91 @@
+import { fromPesos } from "@lending/core/money.ts";
+import { expect, type Page } from "@playwright/test";
+import { createLineHolder } from "../support/credit-line.ts";
+import { type Customer, signIn } from "../support/customers.ts";
+import { overfundDeposit, requestPayout } from "../support/deposits.ts";
+import { createBorrower } from "../support/loans.ts";
+import { startRaffle, visitDaily } from "../support/raffle.ts";
+import type { AppDriver } from "./support/app-driver.ts";
+import { test } from "./support/fixtures.ts";
+
+async function openActivity(app: AppDriver, customer: Customer) {
+  await app.openAs(customer);
+  await app.openTab("Activity");
+}
+
+function getRows(page: Page) {
+  return page.getByRole("button", { name: /^(Payment|Purchase|Cashback|Raffle entry)/ });
+}
+
+test("rows are grouped by Manila's day, newest first", async ({ app, page, world }) => {
+  const { customer, makePurchase, payLine } = await createLineHolder(world);
+  await makePurchase(fromPesos(1000));
+  await world.setClock("2027-01-19 23:59");
+  await payLine(fromPesos(100));
+  await world.setClock("2027-01-20 00:01");
+  await payLine(fromPesos(200));
+
+  await openActivity(app, customer);
+
+  await expect(page.getByRole("heading")).toHaveText(["Activity", "Today", "Yesterday", "Jan 15"]);
+});
+
+test("the filter shows one kind, until Show all", async ({ app, page, world }) => {
+  const { customer, makePurchase, payLine } = await createLineHolder(world);
+  await makePurchase(fromPesos(1000));
+  await payLine(fromPesos(100));
+  await openActivity(app, customer);
+
+  await app.tapButton("Filter by kind");
+  await app.chooseOption("Cashback");
+  await expect(getRows(page)).toHaveText([/^Cashback.*\+₱10\.00$/]);
+
+  await app.tapButton("Show all");
+  await expect(getRows(page)).toHaveCount(3);
+});
+
+test("scrolling reads page after page, and renders only the rows nearby", async ({ app, page, world }) => {
+  await startRaffle(world);
+  const customer = await signIn(world);
+  await visitDaily(world, customer, 70);
+  await openActivity(app, customer);
+  await getRows(page).first().hover();
+
+  await expect
+    .poll(
+      async () => {
+        await page.mouse.wheel(0, 2000);
+        return page.getByRole("heading", { name: "Jan 15" }).isVisible();
+      },
+      { intervals: [100] },
+    )
+    .toBe(true);
+
+  expect(await getRows(page).count()).toBeLessThan(35);
+});
+
+test("each kind of row opens its detail", async ({ app, world }) => {
+  const { customer, store, makePurchase, refundPurchase } = await createLineHolder(world);
+  await createBorrower(world, { customer, store });
+  await refundPurchase(await makePurchase(fromPesos(1000)), fromPesos(400));
+  await overfundDeposit(world, customer);
+  await requestPayout(customer);
+  await startRaffle(world);
+  await customer.api.post("/raffle/visits");
+  await openActivity(app, customer);
+  const expectedDetails = {
+    "Raffle entry": "Permit no.",
+    Payout: "Payout requested",
+    Funding: "Reference number",
+    Refund: "Use credit",
+    Cashback: /^Purchase$/,
+    Purchase: /^Purchase$/,
+    "Loan started": "Pay off today",
+  };
+
+  for (const [rowTitle, expectedText] of Object.entries(expectedDetails)) {
+    await app.tapCard(rowTitle);
+    await expect(app.getText(expectedText).first()).toBeVisible();
+    await app.tapButton("Back");
+  }
+});
