@@ -18,7 +18,7 @@ export function Chip({ label, tone, icon }: ChipProps): ReactNode {
   const { foreground, background } = TONES[tone];
   // The outer row keeps the chip as narrow as its text in a parent of either direction.
   return (
-    <Inline>
+    <Inline style={styles.row}>
       <Inline gap="xs" style={[styles.chip, { backgroundColor: colors[background] }]}>
         {icon && <Icon icon={icon} color={foreground} size={16} />}
         <Text variant="label" color={foreground}>
@@ -30,5 +30,6 @@ export function Chip({ label, tone, icon }: ChipProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  row: { maxWidth: "100%" },
   chip: { flexShrink: 1, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs, borderRadius: RADIUS.sheet },
 });

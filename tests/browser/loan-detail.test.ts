@@ -1,8 +1,7 @@
-import { readFile } from "node:fs/promises";
 import { fromPesos } from "@lending/core/money.ts";
 import { expect } from "@playwright/test";
-import { extractText } from "unpdf";
 import { createBorrower } from "../support/loans.ts";
+import { readSharedPdf } from "./support/documents.ts";
 import { test } from "./support/fixtures.ts";
 import { getInstallment, openLoan } from "./support/loans.ts";
 
@@ -72,11 +71,7 @@ test("a paid loan's certificate stays reachable from Products", async ({ app, pa
   await payLoan(loan.payoff);
   await openLoan(app, customer);
 
-  const [download] = await Promise.all([
-    page.waitForEvent("download"),
-    app.tapCard("Certificate of full payment"),
-  ]);
+  const { text } = await readSharedPdf(page, () => app.tapCard("Certificate of full payment"));
 
-  const { text: pages } = await extractText(new Uint8Array(await readFile(await download.path())));
-  expect(pages[0]).toMatch(/certificate of full payment/i);
+  expect(text).toMatch(/certificate of full payment/i);
 });

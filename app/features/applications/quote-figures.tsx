@@ -3,9 +3,10 @@ import type { Centavos } from "@lending/core/money.ts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Divider, Inline } from "../../ui/layout.tsx";
+import { Divider, Inline, Stack } from "../../ui/layout.tsx";
 import { Money } from "../../ui/money.tsx";
 import { Caption } from "../../ui/text.tsx";
+import { useTheme } from "../../ui/theme.tsx";
 
 export function MonthlyAmount({ amount }: { amount: Centavos }): ReactNode {
   const { t } = useTranslation();
@@ -19,14 +20,15 @@ export function MonthlyAmount({ amount }: { amount: Centavos }): ReactNode {
 
 export function QuoteTotals({ quote, downPayment }: { quote: LoanQuote; downPayment: Centavos }): ReactNode {
   const { t } = useTranslation();
+  const { isStacked } = useTheme();
   return (
     <>
       <Divider />
-      <Inline style={styles.totals}>
+      <Stack gap="sm" style={!isStacked && styles.totals}>
         <Total label={t("applications.totals.downPayment")} amount={downPayment} />
         <Total label={t("applications.totals.interest")} amount={quote.totalInterest} />
         <Total label={t("applications.totals.cost")} amount={computeTotalCost(quote, downPayment)} />
-      </Inline>
+      </Stack>
     </>
   );
 }
@@ -42,5 +44,5 @@ function Total({ label, amount }: { label: string; amount: Centavos }): ReactNod
 
 const styles = StyleSheet.create({
   monthlyAmount: { flexWrap: "wrap", alignItems: "baseline" },
-  totals: { flexWrap: "wrap", justifyContent: "space-between" },
+  totals: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
 });

@@ -73,7 +73,7 @@ export const applications: Translation<typeof english> = {
     line: {
       next: "Alamin ang credit limit mo",
       nextDetail: "Kapag aprubado, magagamit mo ito agad.",
-      converted: "Bukas na ang credit line",
+      converted: "Nabuksan na ang credit line",
     },
   },
   submitted: {

@@ -26,7 +26,6 @@ export function LoanScreen({ route }: ScreenProps<"Loan">): ReactNode {
 }
 
 function LoanDetail({ loan }: { loan: Loan }): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   // Computed on the phone, because the payoff changes daily without an event from the server.
   const position = useMemo(() => computeLoanPosition(loan, loan.payments, today), [loan, today]);
