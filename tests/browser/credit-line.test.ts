@@ -87,7 +87,7 @@ test("a credit line goes from its offer through a purchase and its statement to 
     await app.tapButton("Terms and issuer");
     await app.tapButton("Close credit line");
     await app.tapButton("Yes, close it");
-    await expect(app.getText("This credit line is closed")).toBeVisible();
+    await expect(app.getText("This credit line is closed")).toBeInViewport();
   });
 
   expect(await findDiscrepancies(world)).toEqual([]);

@@ -52,6 +52,7 @@ function UnpaidBill({ line, statement }: { line: CreditLine; statement: Statemen
       ) : (
         <Row label={t("creditLine.dueDate")} value={format.day(statement.dueDate)} />
       )}
+      <Divider />
       <Row
         label={t("creditLine.bill.statementBalance")}
         hint={t("creditLine.bill.leftOfStatement", { day: statement.periodEnd })}

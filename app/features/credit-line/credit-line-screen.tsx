@@ -26,6 +26,8 @@ export function CreditLineScreen({ navigation, route: { params } }: ScreenProps<
       <Loaded query={lineQuery}>
         {(line) => (
           <PagedList
+            // A new status resets the scroll position, so that the card that explains it is in view.
+            key={line.status}
             query={transactionsQuery}
             getKey={(transaction) => transaction.id}
             renderItem={(transaction, previous) => (
@@ -40,8 +42,12 @@ export function CreditLineScreen({ navigation, route: { params } }: ScreenProps<
                 <Stack>
                   {line.status === "active" && <LiveCodeNotice />}
                   <LineHero line={line} onUseCredit={() => navigation.navigate("UseCredit", params)} />
-                  <RateChangeNotice line={line} />
-                  {(line.status !== "closed" || line.payoff > 0) && <BillCard line={line} />}
+                  {(line.status !== "closed" || line.payoff > 0) && (
+                    <>
+                      <RateChangeNotice line={line} />
+                      <BillCard line={line} />
+                    </>
+                  )}
                   {line.status !== "closed" && <CashbackCard line={line} />}
                   <LineLinks params={params} canBuy={line.status === "active"} />
                 </Stack>

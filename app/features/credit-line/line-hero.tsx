@@ -70,7 +70,11 @@ function FrozenByIssuerHero({ line }: { line: CreditLine }): ReactNode {
   const { name, complaintsContact } = line.issuer;
   return (
     <HeroCard>
-      <UsedAmount line={line} />
+      <HeroAmount
+        label={t("creditLine.line.used")}
+        amount={line.used}
+        chip={<StatusChip status="frozen" />}
+      />
       <AvailableProgress line={line} />
       <Text variant="caption">{t("creditLine.line.frozenByIssuer", { name, complaintsContact })}</Text>
       {line.payoff > 0 && <PayButton creditLineId={line.id} />}
@@ -82,7 +86,7 @@ function ClosedWithBalanceHero({ line }: { line: CreditLine }): ReactNode {
   const { t } = useTranslation();
   return (
     <HeroCard>
-      <UsedAmount line={line} />
+      <HeroAmount label={t("creditLine.payoff")} amount={line.payoff} chip={<StatusChip status="closed" />} />
       <Text variant="caption">{t("creditLine.line.closedWithBalance")}</Text>
       <PayButton creditLineId={line.id} />
     </HeroCard>
@@ -102,17 +106,6 @@ function ClosedHero(): ReactNode {
         onPress={() => navigation.navigate("Offer", { product: "credit" })}
       />
     </Card>
-  );
-}
-
-function UsedAmount({ line }: { line: CreditLine }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <HeroAmount
-      label={t("creditLine.line.used")}
-      amount={line.used}
-      chip={<StatusChip status={line.status} />}
-    />
   );
 }
 

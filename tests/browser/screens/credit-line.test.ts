@@ -145,7 +145,7 @@ defineTour("a frozen and a closed credit line", async ({ app, world, t, openAs, 
   await checkScreen("credit-close");
 
   await app.tapButton(t("creditLine.close.confirm"));
-  await expect(app.getText(t("creditLine.line.closedTitle"))).toBeVisible();
+  await expect(app.getText(t("creditLine.line.closedTitle"))).toBeInViewport();
   await checkScreen("credit-line-closed");
 
   await reversePayment(world, lastPayment);
