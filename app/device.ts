@@ -100,6 +100,8 @@ export interface Device {
   getCoarseLocation: () => Promise<Coordinates | undefined>;
   /** Opens the app's page in the system settings. */
   openSettings: () => Promise<void>;
+  /** Opens the app's page in Google Play or the App Store. Undefined if the build has no URL for it. */
+  openStoreListing: (() => Promise<void>) | undefined;
   /** Asks for the fingerprint, face or PIN. Resolves to true on success, and on a phone that has no lock. */
   requestUnlock: (promptMessage: string) => Promise<boolean>;
   sharePdf: (file: PdfFile) => Promise<void>;

@@ -126,5 +126,6 @@ export const common = {
   },
   update: {
     title: "Update the app",
+    action: "Get the update",
   },
 } as const;

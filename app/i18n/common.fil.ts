@@ -123,5 +123,6 @@ export const common: Translation<typeof english> = {
   },
   update: {
     title: "I-update ang app",
+    action: "Kunin ang update",
   },
 };

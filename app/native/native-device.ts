@@ -12,19 +12,20 @@ import { deleteSharedFiles, sharePdf } from "./sharing.ts";
 import { requestUnlock } from "./unlock.ts";
 
 interface NativeSettings {
-  apiUrl: string;
   /** Without it, no crash report is sent. */
   raygunApiKey: string | undefined;
+  /** The app's page in this platform's store. */
+  storeListingUrl: string | undefined;
 }
 
 function useFontScale(): number {
   return useWindowDimensions().fontScale;
 }
 
-export function createNativeDevice({ apiUrl, raygunApiKey }: NativeSettings): Device {
+export function createNativeDevice({ raygunApiKey, storeListingUrl }: NativeSettings): Device {
   // The native version is null only in a browser.
   const appVersion = nativeApplicationVersion ?? "0.0.0";
-  configureConnectivity(apiUrl);
+  configureConnectivity();
   return {
     appVersion,
     camera,
@@ -34,6 +35,7 @@ export function createNativeDevice({ apiUrl, raygunApiKey }: NativeSettings): De
     secrets,
     getCoarseLocation,
     openSettings: () => Linking.openSettings(),
+    openStoreListing: storeListingUrl ? () => Linking.openURL(storeListingUrl) : undefined,
     requestUnlock,
     sharePdf,
     deleteSharedFiles,

@@ -8,6 +8,7 @@ import type { Transport } from "../api/transport.ts";
 import type { Device } from "../device.ts";
 import { type CustomerStorage, openCustomerStorage, type PlainStorage } from "./customer-storage.ts";
 import { loadPersistedStore } from "./persisted-store.ts";
+import { revokeSession } from "./revoke-session.ts";
 
 /** One customer's sign-in. Nothing in it is shared with another sign-in. */
 export interface Session {
@@ -113,9 +114,7 @@ export function createSessionManager({
   async function signOut(): Promise<void> {
     const { session } = store.getState();
     if (!session) return;
-    const { refreshToken } = session.client.getTokens();
-    // If the request fails, no copy of the tokens remains and the sign-in lapses on the server.
-    transport("POST /auth/sign-out", { body: { refreshToken } }).catch(() => {});
+    revokeSession(transport, session.client.getTokens());
     await closeSession({ wasEndedByServer: false });
   }
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,10 +25,12 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactNo
   const { t } = useTranslation();
   const { colors, isMotionReduced } = useTheme();
   const insets = useSafeAreaInsets();
+  // A native modal would stay above a screen that a notification or a return link opens.
+  const isFocused = useIsFocused();
   return (
     <Modal
       aria-label={title}
-      visible={isOpen}
+      visible={isOpen && isFocused}
       onRequestClose={onClose}
       animationType={isMotionReduced ? "none" : "fade"}
       transparent

@@ -50,6 +50,8 @@ export const browserDevice: Device = {
   getCoarseLocation: async () => (getState().settings.abroad ? SINGAPORE : MANILA),
   // Acts as a customer who grants every permission in the system settings.
   openSettings: async () => setSettings({ cameraDenied: false, notificationsDenied: false }),
+  // A reload is how a browser gets a newer version.
+  openStoreListing: async () => location.reload(),
   requestUnlock: async () => !getState().settings.unlockRefused,
   sharePdf: downloadPdf,
   // A download leaves no copy in the app's storage.

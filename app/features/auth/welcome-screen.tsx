@@ -3,6 +3,7 @@ import Globe from "lucide-react-native/icons/globe";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 import { useStore } from "zustand";
 import { LANGUAGE_NAMES, useLanguage } from "../../i18n/use-language.ts";
 import type { ScreenProps } from "../../navigation/params.ts";
@@ -30,6 +31,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactNode
   const submitPhone = handleSubmit(({ phoneText }) => {
     const phone = parsePhone(phoneText);
     if (typeof phone !== "string" || requestOtp.isPending) return;
+    // Otherwise the keyboard stays open for the code field, and Android sends that screen no event to avoid it.
+    Keyboard.dismiss();
     requestOtp.mutate(phone, { onSuccess: (sentOtp) => navigation.navigate("Otp", sentOtp) });
   });
 
