@@ -1,5 +1,5 @@
-import websocket from "@fastify/websocket";
-import type { FastifyInstance } from "fastify";
+import websocket, { type WebSocket } from "@fastify/websocket";
+import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import type { Context } from "../../context.ts";
 import { subscribeToChannel } from "../../db/listen.ts";
 import { type CustomerEvent, LIVE_CHANNEL } from "../../db/live-events.ts";
@@ -16,12 +16,11 @@ const SOCKET_OPTIONS = { maxPayload: 1024, closeTimeout: 2000 };
 export async function addLiveRoutes(server: FastifyInstance, context: Context): Promise<void> {
   const registry: ConnectionRegistry = new Map();
 
-  // A socket error is a client's protocol violation. The default handler would log it as a server error.
-  await server.register(websocket, {
-    options: SOCKET_OPTIONS,
-    errorHandler: (_error, socket) => socket.terminate(),
+  await server.register(websocket, { options: SOCKET_OPTIONS });
+  server.get("/live", { websocket: true, preHandler: detachResponse }, (socket) => {
+    replaceErrorListener(socket);
+    acceptSocket(context, registry, socket);
   });
-  server.get("/live", { websocket: true }, (socket) => acceptSocket(context, registry, socket));
 
   const subscription = await subscribeToChannel(context, LIVE_CHANNEL, {
     onPayload: (payload) => deliverPayload(context, registry, payload),
@@ -37,6 +36,16 @@ export async function addLiveRoutes(server: FastifyInstance, context: Context): 
     clearInterval(heartbeatTimer);
     await subscription.close();
   });
+}
+
+/** An open socket would otherwise retain its upgrade request and response, which are most of its memory. */
+async function detachResponse(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+  if (request.ws) reply.raw.detachSocket(request.socket);
+}
+
+/** The plugin's listener also retains the request, and logs a client's protocol violation as a server error. */
+function replaceErrorListener(socket: WebSocket): void {
+  socket.removeAllListeners("error").on("error", () => socket.terminate());
 }
 
 /** Any database role can NOTIFY, so a malformed payload must not end the process. */
