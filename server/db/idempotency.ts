@@ -1,6 +1,6 @@
-import { randomUUIDv7 } from "node:crypto";
 import { DAY_MS } from "@lending/core/day.ts";
 import { sql } from "kysely";
+import { v7 as uuidv7 } from "uuid";
 import type { Context } from "../context.ts";
 import { RefusalError } from "../refusal-error.ts";
 import { runTransaction, type Transaction } from "./transaction.ts";
@@ -26,7 +26,7 @@ export function createResourceOnce(
   createResource: (tx: Transaction, id: string) => Promise<unknown>,
 ): Promise<string> {
   return runTransaction(context, async (tx) => {
-    const newId = randomUUIDv7();
+    const newId = uuidv7();
     const resourceId = idempotencyKey ? await claimKey(tx, idempotencyKey, newId) : newId;
     if (resourceId === newId) await createResource(tx, newId);
     return resourceId;

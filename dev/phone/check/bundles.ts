@@ -1,7 +1,7 @@
-import { mkdtempDisposable, readFile, stat } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { readFile, stat } from "node:fs/promises";
 import { join } from "node:path";
 import { type Environment, type Platform, runExpo } from "./expo-cli.ts";
+import { createScratchDirectory } from "./scratch-directory.ts";
 
 export interface Bundle {
   /** The size of the Hermes bytecode, in millions of bytes. */
@@ -12,7 +12,7 @@ export interface Bundle {
 
 /** Exports the release bundle into a temporary directory, and describes it. */
 export async function exportBundle(platform: Platform, environment: Environment): Promise<Bundle> {
-  await using scratch = await mkdtempDisposable(join(tmpdir(), "lending-bundle-"));
+  await using scratch = await createScratchDirectory("lending-bundle-");
   const outputDirectory = join(scratch.path, "dist");
   await runExpo("cli", ["export", "--platform", platform, "--source-maps", "--output-dir", outputDirectory], {
     ...environment,

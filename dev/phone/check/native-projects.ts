@@ -1,12 +1,12 @@
 import { existsSync } from "node:fs";
-import { cp, mkdtempDisposable, readFile, symlink } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { cp, readFile, symlink } from "node:fs/promises";
 import { join } from "node:path";
 import plist from "@expo/plist";
 import configPlugins from "expo/config-plugins";
 import sharp from "sharp";
 import { APP_DIRECTORY, type Environment, runExpo } from "./expo-cli.ts";
 import { listAndroidManifests, listLinkedPackages } from "./native-modules.ts";
+import { createScratchDirectory } from "./scratch-directory.ts";
 
 const { Manifest, Scheme } = configPlugins.AndroidConfig;
 
@@ -40,7 +40,7 @@ export interface NativeProjects {
 
 /** Generates both projects from a temporary copy of the app's config, and describes them. */
 export async function generateNativeProjects(environment: Environment): Promise<NativeProjects> {
-  await using scratch = await mkdtempDisposable(join(tmpdir(), "lending-native-"));
+  await using scratch = await createScratchDirectory("lending-native-");
   for (const name of ["app.json", "package.json", "assets"]) {
     await cp(join(APP_DIRECTORY, name), join(scratch.path, name), { recursive: true });
   }

@@ -1,5 +1,5 @@
-import { randomUUIDv7 } from "node:crypto";
 import { DAY_MS, splitDay } from "@lending/core/day.ts";
+import { v7 as uuidv7 } from "uuid";
 import type { Transaction } from "../../db/transaction.ts";
 import type { OwnedRow } from "../../feature.ts";
 import { openCreditLine } from "../credit-line/open-credit-line.ts";
@@ -49,7 +49,7 @@ async function convertCreditApplication(tx: Transaction, application: Applicatio
   if (limit === null || monthlyRate === null) {
     throw new Error(`Approved application ${application.id} lacks creditLimit or monthlyRate`);
   }
-  const accountId = randomUUIDv7();
+  const accountId = uuidv7();
   const statementDay = application.statementDay ?? Math.min(splitDay(tx.today).dayOfMonth, MAX_STATEMENT_DAY);
   await openCreditLine(tx, { id: accountId, userId, issuerId, limit, monthlyRate, statementDay });
   await closeApplication(tx, application, { status: "converted", accountId });

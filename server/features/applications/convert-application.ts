@@ -1,6 +1,6 @@
-import { randomUUIDv7 } from "node:crypto";
 import { toLoanTerms } from "@lending/core/loan/request.ts";
 import type { Centavos } from "@lending/core/money.ts";
+import { v7 as uuidv7 } from "uuid";
 import type { Database } from "../../db/database.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { RefusalError } from "../../refusal-error.ts";
@@ -39,7 +39,7 @@ export async function convertApplication(
   const { userId, issuerId, amount, downPayment, penaltyRate, penaltyGraceDays } = application;
   if (sale.amount !== amount) throw new RefusalError({ code: "amount_mismatch", expectedAmount: amount });
 
-  const loanId = randomUUIDv7();
+  const loanId = uuidv7();
   await startLoan(tx, {
     ...toLoanTerms(application),
     id: loanId,

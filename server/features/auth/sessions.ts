@@ -1,6 +1,6 @@
-import { randomUUIDv7 } from "node:crypto";
 import type { Tokens } from "@lending/core/api/auth.ts";
 import { DAY_MS } from "@lending/core/day.ts";
+import { v7 as uuidv7 } from "uuid";
 import type { Context } from "../../context.ts";
 import { runTransaction, type Transaction } from "../../db/transaction.ts";
 import { createUnauthorizedError } from "../../refusal-error.ts";
@@ -22,7 +22,7 @@ export async function startSession(tx: Transaction, userId: string): Promise<Ref
   if (otherSession) await addNotifications(tx, [{ userId, event: { type: "new_sign_in" } }]);
   return tx.db
     .insertInto("sessions")
-    .values({ id: randomUUIDv7(), userId, createdAt: tx.now, expiresAt: getExpiry(tx.now) })
+    .values({ id: uuidv7(), userId, createdAt: tx.now, expiresAt: getExpiry(tx.now) })
     .returning(["id as sessionId", "userId", "generation"])
     .executeTakeFirstOrThrow();
 }

@@ -1,8 +1,8 @@
-import { randomUUIDv7 } from "node:crypto";
 import type { SignInRequest, SignInResult } from "@lending/core/api/auth.ts";
 import { MINUTE_MS } from "@lending/core/day.ts";
 import type { Language } from "@lending/core/profile.ts";
 import { MAX_OTP_ATTEMPTS, OTP_LIFETIME_MINUTES, SIGN_IN_LOCK_MINUTES } from "@lending/core/sign-in.ts";
+import { v7 as uuidv7 } from "uuid";
 import type { Context } from "../../context.ts";
 import { runTransaction, type Transaction } from "../../db/transaction.ts";
 import { RefusalError } from "../../refusal-error.ts";
@@ -71,7 +71,7 @@ async function recordFailedAttempt(
 async function upsertUser(tx: Transaction, phone: string, language: Language | undefined): Promise<string> {
   const { id } = await tx.db
     .insertInto("users")
-    .values({ id: randomUUIDv7(), phone, language, createdAt: tx.now })
+    .values({ id: uuidv7(), phone, language, createdAt: tx.now })
     .onConflict((conflict) =>
       conflict
         .column("phone")

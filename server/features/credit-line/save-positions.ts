@@ -1,9 +1,9 @@
-import { randomUUIDv7 } from "node:crypto";
 import { getNoticeDay } from "@lending/core/credit-line/cycle.ts";
 import type { LinePosition } from "@lending/core/credit-line/position.ts";
 import type { StatementPosition } from "@lending/core/credit-line/replay-periods.ts";
 import { addDays, getStartOfDay } from "@lending/core/day.ts";
 import type { Insertable } from "kysely";
+import { v7 as uuidv7 } from "uuid";
 import { insertRows, updateRows } from "../../db/bulk.ts";
 import type { Statements } from "../../db/schema.generated.ts";
 import type { Transaction } from "../../db/transaction.ts";
@@ -67,7 +67,7 @@ function addStatementChanges(changes: LineChanges, { account, facts, position, d
       changes.newStatements.push({
         ...issued,
         ...columns,
-        id: randomUUIDv7(),
+        id: uuidv7(),
         creditLineId: facts.id,
         closedAt,
       });

@@ -1,6 +1,6 @@
-import { randomUUIDv7 } from "node:crypto";
 import { addDays, addMonths, getStartOfDay } from "@lending/core/day.ts";
 import { RETENTION_YEARS } from "@lending/core/profile.ts";
+import { v7 as uuidv7 } from "uuid";
 import type { Transaction } from "../../db/transaction.ts";
 import { RefusalError } from "../../refusal-error.ts";
 import { cancelOpenApplications } from "../applications/cancel-application.ts";
@@ -25,6 +25,6 @@ export async function deleteAccount(tx: Transaction, userId: string): Promise<vo
   const lastRetentionDay = addMonths(tx.today, 12 * RETENTION_YEARS);
   await tx.db
     .insertInto("pendingErasures")
-    .values({ id: randomUUIDv7(), userId, attentionAt: getStartOfDay(addDays(lastRetentionDay, 1)) })
+    .values({ id: uuidv7(), userId, attentionAt: getStartOfDay(addDays(lastRetentionDay, 1)) })
     .execute();
 }

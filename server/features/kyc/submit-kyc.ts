@@ -1,6 +1,6 @@
-import { randomUUIDv7 } from "node:crypto";
 import type { KycRequest, PhotoKind } from "@lending/core/api/kyc.ts";
 import { checkBirthDate, checkFullName } from "@lending/core/profile.ts";
+import { v7 as uuidv7 } from "uuid";
 import type { Transaction } from "../../db/transaction.ts";
 import { RefusalError, throwIfRefused } from "../../refusal-error.ts";
 import { updateUser } from "../customers/update-user.ts";
@@ -18,7 +18,7 @@ export async function submitKyc(tx: Transaction, userId: string, request: KycReq
   await tx.db.updateTable("kycDocuments").set({ isLatest: false }).where("userId", "=", userId).execute();
   await tx.db
     .insertInto("kycDocuments")
-    .values({ id: randomUUIDv7(), userId, idType, idImageKey, selfieKey, submittedAt: tx.now })
+    .values({ id: uuidv7(), userId, idType, idImageKey, selfieKey, submittedAt: tx.now })
     .execute();
   await tx.db
     .updateTable("users")

@@ -1,6 +1,6 @@
-import { randomUUIDv7 } from "node:crypto";
 import type { PhotoKind } from "@lending/core/api/kyc.ts";
 import { DAY_MS, HOUR_MS } from "@lending/core/day.ts";
+import { v7 as uuidv7 } from "uuid";
 import type { Context } from "../../context.ts";
 import { runTransaction, type Transaction } from "../../db/transaction.ts";
 import type { OwnedRow } from "../../feature.ts";
@@ -25,7 +25,7 @@ export async function uploadPhoto(
   kind: PhotoKind,
   input: Buffer,
 ): Promise<void> {
-  const id = randomUUIDv7();
+  const id = uuidv7();
   const photo = { id, userId, kind, fileKey: `kyc/${userId}/${id}.enc` };
   const file = encryptPhoto(context.config.photoKeys, photo.fileKey, await reencodePhoto(input));
   await runTransaction(context, (tx) => beginUpload(tx, photo));

@@ -1,8 +1,8 @@
-import { randomUUIDv7 } from "node:crypto";
 import type { LoanTerms, PenaltyTerms } from "@lending/core/loan/facts.ts";
 import { quoteLoan } from "@lending/core/loan/quote.ts";
 import { addDueDates, getRowAmount } from "@lending/core/loan/schedule.ts";
 import type { Centavos } from "@lending/core/money.ts";
+import { v7 as uuidv7 } from "uuid";
 import { insertRows } from "../../db/bulk.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import type { OwnedRow } from "../../feature.ts";
@@ -21,7 +21,7 @@ export async function startLoan(tx: Transaction, { issuerId, ...loan }: NewLoan)
   const { schedule, monthlyPayment, monthlyEir } = quoteLoan(loan);
   const installments = addDueDates(schedule, tx.today).map((row) => ({
     ...row,
-    id: randomUUIDv7(),
+    id: uuidv7(),
     loanId: id,
     amountDue: getRowAmount(row),
   }));

@@ -1,5 +1,5 @@
-import { randomUUIDv7 } from "node:crypto";
 import type { NotificationEvent } from "@lending/core/api/notifications.ts";
+import { v7 as uuidv7 } from "uuid";
 import { insertRows } from "../../db/bulk.ts";
 import type { Transaction } from "../../db/transaction.ts";
 
@@ -10,7 +10,7 @@ export interface NewNotification {
 
 export async function addNotifications(tx: Transaction, notifications: NewNotification[]): Promise<void> {
   const rows = notifications.map(({ userId, event }) => ({
-    id: randomUUIDv7(),
+    id: uuidv7(),
     userId,
     event,
     createdAt: tx.now,

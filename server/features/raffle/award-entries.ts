@@ -1,6 +1,6 @@
-import { randomUUIDv7 } from "node:crypto";
 import { toManilaDay } from "@lending/core/day.ts";
 import { type Selectable, sql } from "kysely";
+import { v7 as uuidv7 } from "uuid";
 import type { RaffleEntries } from "../../db/schema.generated.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { addNotifications } from "../notifications/add-notifications.ts";
@@ -20,7 +20,7 @@ type AwardedEntry = Pick<Selectable<RaffleEntries>, "userId" | "raffleId" | "rea
 export async function awardRaffleEntries(tx: Transaction, entries: readonly EarnedEntry[]): Promise<void> {
   if (entries.length === 0) return;
   const records = entries.map(({ userId, reason, sourceId, earnedAt }) => ({
-    id: randomUUIDv7(),
+    id: uuidv7(),
     user_id: userId,
     reason,
     source_id: sourceId,

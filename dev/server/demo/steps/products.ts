@@ -1,4 +1,3 @@
-import { randomUUIDv7 } from "node:crypto";
 import type { ApplicationRequest } from "@lending/core/api/applications.ts";
 import type { RouteOutput } from "@lending/core/api/routes.ts";
 import type { LoanRequest } from "@lending/core/loan/request.ts";
@@ -8,6 +7,7 @@ import { submitApplication } from "@lending/server/features/applications/submit-
 import { issueCreditCode } from "@lending/server/features/credit-line/credit-codes.ts";
 import { createDeposit } from "@lending/server/features/deposits/create-deposit.ts";
 import { confirmSale } from "@lending/server/features/pos/confirm-sale.ts";
+import { v7 as uuidv7 } from "uuid";
 import { findDemoStoreId, type StoreCategory } from "../stores.ts";
 import { applyOperatorDecision, type OperatorArguments } from "./operator.ts";
 import { completePayment } from "./payments.ts";
@@ -54,7 +54,7 @@ export async function makePurchase(
   amount: Centavos,
 ): Promise<void> {
   const storeId = await findDemoStoreId(context.db, category);
-  const codeId = randomUUIDv7();
+  const codeId = uuidv7();
   await runTransaction(context, async (tx) => {
     await issueCreditCode(tx, { id: codeId, userId: context.userId }, amount);
     await confirmCode(tx, { codeId, storeId });
@@ -65,7 +65,7 @@ export async function openDeposit(
   context: StepContext,
   terms: RouteOutput<"POST /deposits", "body">,
 ): Promise<void> {
-  const id = randomUUIDv7();
+  const id = uuidv7();
   await runTransaction(context, (tx) => createDeposit(tx, { id, userId: context.userId }, terms));
   await completePayment(context, { targetType: "deposit_funding", targetId: id, amount: terms.principal });
 }
@@ -80,7 +80,7 @@ async function createApprovedApplication(
   request: ApplicationRequest,
   approvedTerms: OperatorArguments = {},
 ): Promise<string> {
-  const id = randomUUIDv7();
+  const id = uuidv7();
   await submitApplication(tx, { id, userId }, request);
   await applyOperatorDecision(tx, userId, "approve_application", { id, ...approvedTerms });
   return id;
@@ -96,5 +96,5 @@ async function confirmCode(
     .select(["code", "amount"])
     .where("id", "=", codeId)
     .executeTakeFirstOrThrow();
-  await confirmSale(tx, { id: randomUUIDv7(), storeId }, request);
+  await confirmSale(tx, { id: uuidv7(), storeId }, request);
 }
