@@ -8,18 +8,18 @@ create table ops.issuers (
   complaints_contact text not null
 );
 
--- A product is offered only while its issuer is set.
+-- A product is offered only while its issuer is set, and its issuer can be set only with or after its rates.
 create table ops.settings (
   product_issuer_id uuid references ops.issuers,
   moto_issuer_id uuid references ops.issuers,
   credit_issuer_id uuid references ops.issuers,
   deposit_issuer_id uuid references ops.issuers,
-  moto_monthly_rate rate not null default 0,
-  credit_monthly_rate rate not null default 0,
-  cashback_rate rate not null default 0,
-  penalty_rate rate not null default 0,
+  moto_monthly_rate rate,
+  credit_monthly_rate rate,
+  cashback_rate rate,
+  penalty_rate rate,
   penalty_grace_days integer not null default 0,
-  early_withdrawal_rate rate not null default 0
+  early_withdrawal_rate rate
 );
 
 insert into ops.settings default values;

@@ -51,12 +51,23 @@ begin
   if tg_op <> 'UPDATE' then
     raise exception 'ops.settings has exactly one row. Change it with UPDATE.';
   end if;
-  perform assert_loan_rate('moto_monthly_rate', new.moto_monthly_rate);
-  perform assert_credit_rate('credit_monthly_rate', new.credit_monthly_rate);
-  perform assert_rate('cashback_rate', new.cashback_rate, 0.2);
-  perform assert_rate('penalty_rate', new.penalty_rate, 0.05);
+  -- A rate may be null only while it has never been set and no product that uses it has an issuer.
+  if num_nonnulls(old.moto_monthly_rate, new.moto_monthly_rate, new.moto_issuer_id) > 0 then
+    perform assert_loan_rate('moto_monthly_rate', new.moto_monthly_rate);
+  end if;
+  if num_nonnulls(old.credit_monthly_rate, new.credit_monthly_rate, new.credit_issuer_id) > 0 then
+    perform assert_credit_rate('credit_monthly_rate', new.credit_monthly_rate);
+  end if;
+  if num_nonnulls(old.cashback_rate, new.cashback_rate, new.credit_issuer_id) > 0 then
+    perform assert_rate('cashback_rate', new.cashback_rate, 0.2);
+  end if;
+  if num_nonnulls(old.penalty_rate, new.penalty_rate, new.product_issuer_id, new.moto_issuer_id) > 0 then
+    perform assert_rate('penalty_rate', new.penalty_rate, 0.05);
+  end if;
+  if num_nonnulls(old.early_withdrawal_rate, new.early_withdrawal_rate, new.deposit_issuer_id) > 0 then
+    perform assert_rate('early_withdrawal_rate', new.early_withdrawal_rate, 0.2);
+  end if;
   perform assert_between('penalty_grace_days', new.penalty_grace_days, 0, 27);
-  perform assert_rate('early_withdrawal_rate', new.early_withdrawal_rate, 0.2);
   return new;
 end $$;
 

@@ -1,7 +1,11 @@
-import { expect, test } from "vitest";
+import { connectDatabase } from "@lending/server/db/database.ts";
+import { migrateDatabase } from "@lending/server/db/migrate.ts";
+import { loadOffers } from "@lending/server/features/offers/load-offers.ts";
+import { sql } from "kysely";
+import { expect, onTestFinished, test } from "vitest";
 import { MOTO_LOAN_REQUEST } from "../support/applications.ts";
 import { createVerifiedCustomer, signIn } from "../support/customers.ts";
-import { createTestWorld } from "../support/test-world.ts";
+import { createTestDatabase, createTestWorld } from "../support/test-world.ts";
 
 test("the offers give each product's rates and issuer", async () => {
   const world = await createTestWorld();
@@ -76,4 +80,42 @@ test("each mistake in the operator's tables is refused with what to do instead",
   for (const [statement, message] of Object.entries(MESSAGE_BY_MISTAKE)) {
     await expect(world.runSql(statement), statement).rejects.toThrow(message);
   }
+});
+
+/** A newly migrated database with one issuer, whose id the assignments can name as `id`. */
+async function createNewDeployment() {
+  const db = connectDatabase(await createTestDatabase(), 1);
+  onTestFinished(() => db.destroy());
+  await migrateDatabase(db);
+  await sql`insert into ops.issuers values (default, 'Lender', 'SEC-1', 'CA-1', 'help@lender.example')`.execute(
+    db,
+  );
+  const updateSettings = (assignments: string) =>
+    sql.raw(`update ops.settings set ${assignments} from ops.issuers`).execute(db);
+  return { db, updateSettings };
+}
+
+const UNSET_RATE_BY_ASSIGNMENTS = {
+  "product_issuer_id = id": "penalty_rate",
+  "moto_issuer_id = id, penalty_rate = 0.05": "moto_monthly_rate",
+  "moto_issuer_id = id, moto_monthly_rate = 0.015": "penalty_rate",
+  "credit_issuer_id = id, cashback_rate = 0.01": "credit_monthly_rate",
+  "credit_issuer_id = id, credit_monthly_rate = 0.025": "cashback_rate",
+  "deposit_issuer_id = id": "early_withdrawal_rate",
+};
+
+test("a product cannot be given an issuer while one of its rates is unset", async () => {
+  const { updateSettings } = await createNewDeployment();
+  for (const [assignments, rateName] of Object.entries(UNSET_RATE_BY_ASSIGNMENTS)) {
+    await expect(updateSettings(assignments), assignments).rejects.toThrow(`${rateName} cannot be null`);
+  }
+});
+
+test("a product is offered once its own rates are set, even to zero", async () => {
+  const { db, updateSettings } = await createNewDeployment();
+  await updateSettings("credit_issuer_id = id, credit_monthly_rate = 0.025, cashback_rate = 0");
+  expect(await loadOffers(db)).toMatchObject({
+    credit: { monthlyRate: "0.025", cashbackRate: "0" },
+    moto: null,
+  });
 });

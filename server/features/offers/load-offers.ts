@@ -1,11 +1,19 @@
 import type { Issuer, Offer, Offers } from "@lending/core/api/offers.ts";
+import type { Rate } from "@lending/core/rate.ts";
 import type { Selectable } from "kysely";
 import type { Database } from "../../db/database.ts";
 import type { OpsSettings } from "../../db/schema.generated.ts";
 import { RefusalError } from "../../refusal-error.ts";
 
-export function loadSettings(db: Database): Promise<Selectable<OpsSettings>> {
-  return db.selectFrom("ops.settings").selectAll().executeTakeFirstOrThrow();
+type RateColumn = Extract<keyof OpsSettings, `${string}Rate`>;
+
+/** `validate_settings` guarantees the rates of each product that has ever had an issuer. Read no other rate. */
+export function loadSettings(db: Database): Promise<Selectable<OpsSettings> & Record<RateColumn, Rate>> {
+  return db
+    .selectFrom("ops.settings")
+    .selectAll()
+    .$narrowType<Record<RateColumn, Rate>>()
+    .executeTakeFirstOrThrow();
 }
 
 /** An account's issuer, which may no longer be the one that offers its product. */
