@@ -1,9 +1,8 @@
 import { readFile } from "node:fs/promises";
 import { idSchema } from "@lending/core/api/schemas.ts";
-import { sql } from "kysely";
 import { type Environment, environmentSchema, parseEnvironment } from "../config.ts";
 import type { Database } from "../db/database.ts";
-import { assertMigrated, migrateDatabase } from "../db/migrate.ts";
+import { assertMigrated, grantOperatorAccess, migrateDatabase } from "../db/migrate.ts";
 import { auditBooks, MAX_DISCREPANCIES } from "../features/audit/audit-books.ts";
 import { exportKycPhotos } from "../features/kyc/export-photos.ts";
 import { products } from "../features/registry.ts";
@@ -14,10 +13,7 @@ import { parseStores } from "./parse-stores.ts";
 export async function runMigrate(db: Database): Promise<string> {
   const fileNames = await migrateDatabase(db);
   const lines = [...fileNames.map((fileName) => `Applied ${fileName}`), "The database is up to date."];
-  const { isGranted } = await db
-    .selectNoFrom(sql<boolean>`grant_operator_access()`.as("isGranted"))
-    .executeTakeFirstOrThrow();
-  if (!isGranted) {
+  if (!(await grantOperatorAccess(db))) {
     lines.push(
       'Operators have no access yet. Have a superuser run "create role lending_operator", then migrate again.',
     );

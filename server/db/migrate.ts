@@ -1,5 +1,5 @@
 import { readdir, readFile } from "node:fs/promises";
-import { CompiledQuery } from "kysely";
+import { CompiledQuery, sql } from "kysely";
 import { type Migration, Migrator } from "kysely/migration";
 import type { Database } from "./database.ts";
 
@@ -30,6 +30,14 @@ export async function migrateDatabase(db: Database): Promise<string[]> {
   if (failure) throw new Error(`Migration ${failure.migrationName} failed`, { cause: error });
   if (error) throw error;
   return results.map((result) => result.migrationName);
+}
+
+/** Safe to repeat. Resolves to false if the operator's role is missing and this login may not create it. */
+export async function grantOperatorAccess(db: Database): Promise<boolean> {
+  const { isGranted } = await db
+    .selectNoFrom(sql<boolean>`grant_operator_access()`.as("isGranted"))
+    .executeTakeFirstOrThrow();
+  return isGranted;
 }
 
 export async function assertMigrated(db: Database): Promise<void> {

@@ -2,7 +2,7 @@ import { mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import type { Config } from "@lending/server/config.ts";
 import type { Database } from "@lending/server/db/database.ts";
-import { sql } from "kysely";
+import { grantOperatorAccess } from "@lending/server/db/migrate.ts";
 import { seedDemo } from "../demo/seed-demo.ts";
 import { DATA_DIRECTORY } from "../dev-config.ts";
 import { buildDevServer } from "../dev-server.ts";
@@ -12,7 +12,7 @@ export async function startDemoServer(config: Config): Promise<void> {
   await prepareDemoDatabase(config, seedDemo);
   await writeOpsSettings(config);
   const { http, context } = await buildDevServer(config, { logSms: console.log });
-  await grantOperatorAccess(context.db);
+  await prepareOperatorRole(context.db);
   await http.listen({ host: config.host, port: config.port });
 }
 
@@ -28,11 +28,8 @@ async function writeOpsSettings({ fileStoreDirectory, photoKeys }: Config): Prom
 }
 
 /** The demo runs without the operator's role, so its absence is only a warning. */
-async function grantOperatorAccess(db: Database): Promise<void> {
-  const { isGranted } = await db
-    .selectNoFrom(sql<boolean>`grant_operator_access()`.as("isGranted"))
-    .executeTakeFirstOrThrow();
-  if (isGranted) return;
+async function prepareOperatorRole(db: Database): Promise<void> {
+  if (await grantOperatorAccess(db)) return;
   console.warn("PostgreSQL does not let this login create the operator's role. Everything else works.");
   console.warn("As a PostgreSQL superuser, run: CREATE ROLE lending_operator; then start again.");
 }
