@@ -133,6 +133,14 @@ test("sends that fail use up no limit", async () => {
   expect(await sendOtpRequest(world)).toEqual({ resendAfterSeconds: 60 });
 });
 
+test("a code that failed to send does not work, because no limit counts it", async () => {
+  const sendMessage = vi.fn().mockRejectedValue(new Error("Gateway error"));
+  const world = await createWorldWithSender(sendMessage, { LOG_LEVEL: "silent" });
+  await sendOtpRequest(world);
+  const [{ text }] = sendMessage.mock.calls[0];
+  expect(await submitOtp(world, text.slice(0, 6))).toMatchObject({ code: "otp_wrong" });
+});
+
 test("a sender that hangs times out, and its code still works if it arrives", async () => {
   const sendMessage = vi.fn().mockReturnValue(new Promise(() => {}));
   const world = await createWorldWithSender(sendMessage, { PROVIDER_TIMEOUT_MS: "50", LOG_LEVEL: "silent" });

@@ -43,8 +43,9 @@ export async function requestOtp(context: Context, request: OtpRequest): Promise
   const language = request.language ?? (await loadLanguage(context.db, phone));
   await pruneChallenges(context);
   const issuedOtp = await runTransaction(context, (tx) => issueOtp(tx, phone, code));
-  if (await sendSms(context, phone, SMS_TEMPLATES[language](code))) return;
-  await releaseLimits(context.db, issuedOtp);
+  const outcome = await sendSms(context, phone, SMS_TEMPLATES[language](code));
+  if (outcome === "sent") return;
+  await releaseLimits(context.db, issuedOtp, { mayArrive: outcome === "timed_out" });
   throw new RefusalError({ code: "sms_unavailable" }, 503);
 }
 
@@ -75,11 +76,22 @@ async function issueOtp(tx: Transaction, phone: string, code: string): Promise<I
   return { phoneHash, issuedAt: tx.now };
 }
 
-/** A failed send costs the number neither a wait nor one of its daily codes. The code stays valid in case it arrives. */
-async function releaseLimits(db: Database, { phoneHash, issuedAt }: IssuedOtp): Promise<void> {
+/**
+ * A failed send costs the number neither a wait nor one of its daily codes. The code is void unless it `mayArrive`,
+ * because a working code outside the daily limit would allow extra guesses.
+ */
+async function releaseLimits(
+  db: Database,
+  { phoneHash, issuedAt }: IssuedOtp,
+  { mayArrive }: { mayArrive: boolean },
+): Promise<void> {
   await db
     .updateTable("otpChallenges")
-    .set((eb) => ({ resendAt: null, issuedCount: eb("issuedCount", "-", 1) }))
+    .set((eb) => ({
+      resendAt: null,
+      issuedCount: eb("issuedCount", "-", 1),
+      codeHash: mayArrive ? eb.ref("codeHash") : null,
+    }))
     .where("phoneHash", "=", phoneHash)
     .where("issuedAt", "=", issuedAt)
     .execute();

@@ -2,13 +2,16 @@ import { type Day, toManilaDay } from "@lending/core/day.ts";
 import type { Context } from "../../context.ts";
 import { runWithTimeout } from "../../timeout.ts";
 
-/** Returns whether the gateway accepted the message. Sends nothing once the day's ceiling is reached. */
-export async function sendSms(context: Context, phone: string, text: string): Promise<boolean> {
+/** A message that timed out may still be delivered and billed. */
+type SmsOutcome = "sent" | "failed" | "timed_out";
+
+/** Sends nothing once the day's ceiling is reached. */
+export async function sendSms(context: Context, phone: string, text: string): Promise<SmsOutcome> {
   const { config, logger, smsSender } = context;
   const today = toManilaDay(context.clock.now());
   if (!(await reserveQuota(context, today))) {
     logger.error({ limit: config.smsDailyLimit }, "SMS_DAILY_LIMIT reached");
-    return false;
+    return "failed";
   }
   let hasTimedOut = false;
   try {
@@ -16,13 +19,13 @@ export async function sendSms(context: Context, phone: string, text: string): Pr
       signal.addEventListener("abort", () => (hasTimedOut = true));
       return smsSender.sendMessage({ phone, text }, signal);
     });
-    return true;
+    return "sent";
   } catch {
     // The error is not logged, because a gateway's message can quote the number and the text.
     logger.error({ hasTimedOut }, "Failed to send an SMS");
-    // A message that timed out may still be delivered and billed.
-    if (!hasTimedOut) await releaseQuota(context, today);
-    return false;
+    if (hasTimedOut) return "timed_out";
+    await releaseQuota(context, today);
+    return "failed";
   }
 }
 
