@@ -55,7 +55,11 @@ const proxySchema = z.union(
 const photoKeysSchema = listSchema
   .transform((entries) => entries.map((entry) => entry.split(":")))
   .pipe(z.array(z.tuple([z.string().regex(/^\w{1,32}$/), secretSchema], "Expected ID:SECRET")))
-  .transform((entries) => entries.map(([id, secret]) => ({ id, secret })));
+  .transform((entries) => entries.map(([id, secret]) => ({ id, secret })))
+  .refine(
+    (keys) => new Set(keys.map(({ id }) => id)).size === keys.length,
+    "Expected a different ID for each key",
+  );
 
 export const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
