@@ -46,7 +46,7 @@ test("interest has one part for each balance that bore it", () => {
   ]);
 });
 
-test("a statement's interest shows what late news has lifted since", () => {
+test("a statement's interest shows what a late confirmation has lifted since", () => {
   const line = createRevolvingLine();
   refreshLine(line, "2027-10-16");
   addPayment(line, "2027-09-25", fromPesos(3_000));

@@ -40,7 +40,7 @@ export interface InterestExplanation {
 
 /** interest + liftedSince − addedSince = issuedInterest. */
 export interface StatementInterestExplanation extends InterestExplanation {
-  /** Removed after the statement was issued, by late news of a payment. */
+  /** Removed after the statement was issued, by the late confirmation of a payment. */
   liftedSince: Centavos;
   /** Added after the statement was issued, by the reversal of a payment. */
   addedSince: Centavos;

@@ -22,7 +22,7 @@ export interface RateChange {
   monthlyRate: Rate;
 }
 
-/** The figures that a statement was issued with. Late news and reversals never change them. */
+/** The figures that a statement was issued with. Late confirmations and reversals never change them. */
 export interface IssuedStatement {
   periodEnd: Day;
   dueDate: Day;

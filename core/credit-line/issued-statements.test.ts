@@ -15,7 +15,7 @@ function createLineWithPurchase() {
   return { line, purchase: addPurchase(line, "2027-07-16", fromPesos(10_000)) };
 }
 
-describe("late news of a payment", () => {
+describe("a payment that is confirmed late", () => {
   test("pays the statement that was issued without it", () => {
     const { line } = createLineWithPurchase();
     refreshLine(line, "2027-08-16");

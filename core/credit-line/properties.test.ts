@@ -10,8 +10,8 @@ import { previewLinePayment } from "./repay.ts";
 import { addPayment, refreshLine, sumMonthCashback, sumRefunds } from "./test-fixtures.ts";
 import { FIRST_DAY, historyArbitrary, PROPERTY_OPTIONS } from "./test-histories.ts";
 
-/** For each payment by index: the days until its news arrives, and then until it is reversed. */
-const newsArbitrary = fc.array(
+/** For each payment by index: the days until it is confirmed, and then until it is reversed. */
+const delaysArbitrary = fc.array(
   fc.record({
     delayDays: fc.nat({ max: 70 }),
     reversalDays: fc.oneof(fc.constant(null), fc.constant(null), fc.nat({ max: 40 })),
@@ -45,10 +45,10 @@ function computeRepeatedly(line, { lastDay, intervalDays, getPayments }) {
 }
 
 /** The position after statements were issued amid delayed and reversed payments, and the payments that count. */
-function computeWithNews({ line, today }, news) {
+function computeWithDelays({ line, today }, delays) {
   const getPayments = (day) =>
     line.payments.filter((payment, index) => {
-      const { delayDays, reversalDays } = news[index];
+      const { delayDays, reversalDays } = delays[index];
       const arrivalDay = addDays(payment.day, delayDays);
       return arrivalDay <= day && (reversalDays === null || day < addDays(arrivalDay, reversalDays));
     });
@@ -78,9 +78,9 @@ test("movements net to what is owed", async () => {
   await fc.assert(property, PROPERTY_OPTIONS);
 });
 
-test("late news and reversals change no balance", async () => {
-  const property = fc.property(historyArbitrary, newsArbitrary, (history, news) => {
-    const { position, payments } = computeWithNews(history, news);
+test("late confirmations and reversals change no balance", async () => {
+  const property = fc.property(historyArbitrary, delaysArbitrary, (history, delays) => {
+    const { position, payments } = computeWithDelays(history, delays);
     const { payoff, lineBalance, movements, allocations } = computeLinePosition(
       history.line,
       payments,
@@ -91,9 +91,9 @@ test("late news and reversals change no balance", async () => {
   await fc.assert(property, PROPERTY_OPTIONS);
 });
 
-test("after late news and reversals, no statement asks for more than is owed", async () => {
-  const property = fc.property(historyArbitrary, newsArbitrary, (history, news) => {
-    const { position } = computeWithNews(history, news);
+test("after late confirmations and reversals, no statement asks for more than is owed", async () => {
+  const property = fc.property(historyArbitrary, delaysArbitrary, (history, delays) => {
+    const { position } = computeWithDelays(history, delays);
     expect(position.statementBalance).toBeLessThanOrEqual(position.balance);
     for (const { paid, unpaid } of position.statements)
       expect(Math.min(paid, unpaid)).toBeGreaterThanOrEqual(0);
@@ -102,8 +102,8 @@ test("after late news and reversals, no statement asks for more than is owed", a
 });
 
 test("a line that owes nothing is never overdue", async () => {
-  const property = fc.property(historyArbitrary, newsArbitrary, (history, news) => {
-    const { position, payments } = computeWithNews(history, news);
+  const property = fc.property(historyArbitrary, delaysArbitrary, (history, delays) => {
+    const { position, payments } = computeWithDelays(history, delays);
     const line = { ...history.line, payments, statements: position.statements.map(({ issued }) => issued) };
     addPayment(line, history.today, position.payoff);
     const later = refreshLine(line, addDays(history.today, 90));

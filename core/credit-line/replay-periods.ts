@@ -10,7 +10,7 @@ import { computeMinimumDue, type Settlement, settleStatement } from "./statement
 
 export interface StatementPosition extends Settlement {
   issued: IssuedStatement;
-  /** The basis of the period's interest by today's facts, which late news or a reversal may have changed. */
+  /** The basis of the period's interest by today's facts, which a late confirmation or a reversal may have changed. */
   interestBasis: InterestBasis;
   /** The refunds posted in the period, net of the cashback that they took back. */
   netRefunds: Centavos;

@@ -13,7 +13,7 @@ export interface StatementSummary {
   cashbackReversed: Centavos;
   payments: Centavos;
   interest: Centavos;
-  /** Signed: overpayments moved to money owed, reversed payments, and interest that late news lifted. */
+  /** Signed: overpayments moved to money owed, reversed payments, and interest that a late confirmation lifted. */
   adjustments: Centavos;
 }
 

@@ -17,7 +17,7 @@ import type { IssuedStatement } from "./facts.ts";
 export const MINIMUM_DUE_FLOOR: Centavos = fromPesos(500);
 export const MINIMUM_DUE_RATE: Rate = toRate("0.05");
 
-export type StatementStatus = "open" | "paid" | "overdue";
+type StatementStatus = "open" | "paid" | "overdue";
 
 export type MinimumDueInputs = Pick<
   IssuedStatement,
@@ -44,7 +44,7 @@ export function computeMinimumDue(inputs: MinimumDueInputs): Centavos {
 
 /**
  * `credited` is the payments that the statement was issued without, plus later refunds of purchases that it billed.
- * `owed` is what remains of the purchases and interest that it billed, which late news can make the smaller figure.
+ * `owed` is what remains of the purchases and interest that it billed, which a late confirmation can make smaller.
  */
 export function settleStatement(
   { totalDue, minimumDue, dueDate }: IssuedStatement,

@@ -93,7 +93,7 @@ test("without its funding, all that was paid out of a deposit is owed by the cus
   expect(computeDepositPosition(PAID_OUT, [], "2027-05-01").movements.deposit_excess).toBe(-10_021_92);
 });
 
-test("late news of an earlier funding owes back the duplicate and one more day's interest", () => {
+test("late confirmation of an earlier funding owes back the duplicate and one more day's interest", () => {
   const earlier = { ...DUPLICATE, day: "2027-01-14" };
   const { movements } = computeDepositPosition(PAID_OUT, [earlier, FUNDING], "2027-05-01");
   expect(movements.deposit_excess).toBe(10_000_22);

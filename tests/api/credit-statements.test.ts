@@ -57,7 +57,7 @@ test("a payment at 23:58 that is confirmed after the closing pays the statement"
   expect(await findDiscrepancies(world)).toEqual([]);
 });
 
-test("late news of a payment on the due date lifts the interest and the freeze", async () => {
+test("late confirmation of a payment on the due date lifts the interest and the freeze", async () => {
   const { world, luz } = await createHolderWithPurchase();
   await world.setClock("2027-09-15 23:57");
   const repayment = await luz.startPayment(fromPesos(9_900));

@@ -53,7 +53,7 @@ test("a payment that the provider dates in the future counts from today", async 
   expect((await readRepayment(luz.customer, repayment)).receipt.effectiveDate).toBe("2027-02-16");
 });
 
-test("the order in which news arrives changes no balance", async () => {
+test("the order in which webhooks arrive changes no balance", async () => {
   const world = await createTestWorld();
   const payments = [
     { paidAt: "2027-02-15", amount: 1_500_00 },

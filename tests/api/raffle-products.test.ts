@@ -77,7 +77,7 @@ test("a payment confirmed after midnight leaves the new day's entry to be earned
   expect(await countEntries(customer)).toMatchObject({ repayment: 2 });
 });
 
-test("late news of a payment adds no entry to a closed raffle", async () => {
+test("late confirmation of a payment adds no entry to a closed raffle", async () => {
   const world = await createRaffleWorld();
   const { customer, startPayment } = await createBorrower(world);
   await world.setClock("2027-01-31 17:58");

@@ -8,7 +8,7 @@ import { createRandom } from "../support/random.ts";
 import { runCustomer } from "./actors/customer.ts";
 import { runOfferChanges, startRaffle } from "./actors/offers.ts";
 import { runDeletedCustomerPayouts } from "./actors/payouts.ts";
-import { MAX_NEWS_DELAY_MS } from "./actors/provider.ts";
+import { MAX_RESULT_DELAY_MS } from "./actors/provider.ts";
 import { runOutages, runPeriodicDueWork } from "./actors/server.ts";
 import { openStores } from "./actors/store.ts";
 import { checkFinalBooks, runMonthlyChecks } from "./checks/books.ts";
@@ -48,7 +48,7 @@ export async function runSimulation(options: SimulationOptions) {
     timeline.spawnTask(() => runCustomer(simulation, index));
   }
   // The margin covers a last payment that an outage postponed and that was then paid slowly.
-  await timeline.runUntil(simulation.activityEndMs + MAX_NEWS_DELAY_MS + 20 * DAY_MS);
+  await timeline.runUntil(simulation.activityEndMs + MAX_RESULT_DELAY_MS + 20 * DAY_MS);
   await checkFinalBooks(simulation);
   return { counts: simulation.counts, digest: await computeDigest(simulation.db) };
 }

@@ -48,7 +48,7 @@ function getRequestedAmount({ facts, position }: DepositState): Centavos | null 
   return isRequested && position.withdrawal ? position.withdrawal.total : null;
 }
 
-/** The entry is earned when the funding counts from, however late its news arrives. */
+/** The entry is earned when the funding counts from, however late it is confirmed. */
 function toRaffleEntries({ facts, payments, position }: DepositState): EarnedEntry[] {
   return payments
     .filter((payment) => payment.id === position.fundingPaymentId)

@@ -87,7 +87,7 @@ function buildTransactionSections(
 }
 
 function buildInterestSections({ interest, interestBasis }: StatementDetail, language: Language): Section[] {
-  // The basis follows today's facts. After late news or a reversal, it no longer explains the issued interest.
+  // The basis follows today's facts. After a late confirmation or a reversal, it differs from the issued interest.
   if (interest === 0 || computeInterest(interestBasis) !== interest) return [];
   const { common, statement: text } = TEXT_BY_LANGUAGE[language];
   const heading = text.interestHeading(

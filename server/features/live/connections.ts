@@ -22,7 +22,7 @@ export const CLOSE_CODES = {
 const MAX_SOCKETS_PER_CUSTOMER = 10;
 const MAX_BUFFERED_BYTES = 16 * 1024;
 
-/** At the limit the oldest socket gives way, because a phone that lost its signal leaves a dead one behind. */
+/** At the limit the oldest socket is closed, because a phone that lost its signal leaves a dead one behind. */
 export function addConnection(registry: ConnectionRegistry, connection: Connection): void {
   const connections = registry.get(connection.userId) ?? new Set();
   registry.set(connection.userId, connections.add(connection));

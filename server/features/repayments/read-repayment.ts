@@ -30,7 +30,7 @@ export async function readRepayment(context: Context, key: OwnedRow): Promise<Re
   };
 }
 
-/** Computed on each read, because late news of an earlier payment changes what this one covered. */
+/** Computed on each read, because late confirmation of an earlier payment changes what this one covered. */
 async function readReceipt(context: Context, repayment: RepaymentRow): Promise<Receipt | null> {
   const product = context.products[ACCOUNT_KIND_BY_TARGET[repayment.targetType]];
   const { payments, position } = await readAccount(context, product, {

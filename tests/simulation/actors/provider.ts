@@ -6,7 +6,7 @@ import { drawFutureTime, type Simulation, spawnWithProbability, waitForServer } 
 import { reportResult } from "../stand-ins.ts";
 import { reversePayment } from "./servicing.ts";
 
-export const MAX_NEWS_DELAY_MS = 40 * DAY_MS;
+export const MAX_RESULT_DELAY_MS = 40 * DAY_MS;
 
 /** Decides a checkout's outcome, and how the server hears of it. */
 export async function runCheckout(simulation: Simulation, checkout: Checkout) {
@@ -54,7 +54,7 @@ async function announceSuccess(simulation: Simulation, checkout: Checkout) {
   const delivery = random.drawWeighted({ prompt: 60, delayed: 15, repeated: 10, reordered: 5, dropped: 10 });
   countEvent(`webhooks ${delivery}`);
   if (delivery === "delayed")
-    await timeline.sleepUntil(drawFutureTime(simulation, HOUR_MS, MAX_NEWS_DELAY_MS));
+    await timeline.sleepUntil(drawFutureTime(simulation, HOUR_MS, MAX_RESULT_DELAY_MS));
   checkout.polledStatus = "succeeded";
   if (delivery === "dropped") return;
 
@@ -63,7 +63,7 @@ async function announceSuccess(simulation: Simulation, checkout: Checkout) {
   await Promise.all(delivery === "repeated" ? [sendSuccess(), sendSuccess()] : [sendSuccess()]);
   if (delivery !== "repeated" && delivery !== "reordered") return;
 
-  await timeline.sleepUntil(drawFutureTime(simulation, SECOND_MS, MAX_NEWS_DELAY_MS));
+  await timeline.sleepUntil(drawFutureTime(simulation, SECOND_MS, MAX_RESULT_DELAY_MS));
   await waitForServer(simulation);
   await sendWebhook(simulation, checkout, delivery === "repeated" ? "succeeded" : "failed");
 }

@@ -10,7 +10,7 @@ const OUTCOME_BUTTONS: Button[] = [
   { label: "Failed", action: "fail_payment", variant: "danger" },
 ];
 
-const LATE_NEWS_BUTTON: Button = { label: "Paid when started", action: "report_late_payment" };
+const LATE_CONFIRMATION_BUTTON: Button = { label: "Paid when started", action: "report_late_payment" };
 
 export async function loadProviderPanel(db: Database, now: Date): Promise<Panel> {
   const payments = await db
@@ -31,7 +31,9 @@ export async function loadProviderPanel(db: Database, now: Date): Promise<Panel>
     ],
     hiddenFields: { providerRef, paidAt: createdAt.toISOString() },
     buttons:
-      toManilaDay(createdAt) < toManilaDay(now) ? [...OUTCOME_BUTTONS, LATE_NEWS_BUTTON] : OUTCOME_BUTTONS,
+      toManilaDay(createdAt) < toManilaDay(now)
+        ? [...OUTCOME_BUTTONS, LATE_CONFIRMATION_BUTTON]
+        : OUTCOME_BUTTONS,
   }));
   return {
     id: "provider",
