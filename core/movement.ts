@@ -1,6 +1,6 @@
 import { addAmounts, type Centavos, subtractAmounts, ZERO } from "./money.ts";
 
-export type LedgerAccount =
+type LedgerAccount =
   | "cash"
   | "receivables"
   | "owed_by_customers"
@@ -44,7 +44,7 @@ export const MOVEMENT_SIDES = {
   overpaid_payout: { debit: "owed_by_customers", credit: "owed_to_customers" },
 } as const satisfies Record<string, JournalSides>;
 
-export type MovementKind = keyof typeof MOVEMENT_SIDES;
+type MovementKind = keyof typeof MOVEMENT_SIDES;
 
 const MOVEMENT_KINDS = Object.keys(MOVEMENT_SIDES) as MovementKind[];
 

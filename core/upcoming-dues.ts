@@ -8,7 +8,7 @@ const MID_MONTH_PAYDAY = 15;
 
 type DatedAmount = Pick<Due, "dueDate" | "amount">;
 
-export interface PaydayTotal {
+interface PaydayTotal {
   payday: Day;
   /** Everything due on or before `payday`, late dues included. */
   total: Centavos;

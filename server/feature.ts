@@ -24,7 +24,7 @@ export interface DueJob {
 }
 
 /** Completes an operator's change to the row `subject`, with its customer locked. */
-export type InboxHandler = (tx: Transaction, subject: OwnedRow) => Promise<unknown>;
+type InboxHandler = (tx: Transaction, subject: OwnedRow) => Promise<unknown>;
 
 /** What a feature contributes to the server. */
 export interface Feature {

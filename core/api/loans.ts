@@ -40,7 +40,6 @@ const installmentSchema = z.object({
   penalty: centavosSchema,
   status: z.enum(INSTALLMENT_STATUSES),
 });
-export type Installment = z.output<typeof installmentSchema>;
 
 const loanSummarySchema = z.object({
   id: idSchema,

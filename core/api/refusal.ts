@@ -11,13 +11,13 @@ import type { PayoutRefusal } from "./payouts.ts";
 import type { PosRefusal } from "./pos.ts";
 import type { RepaymentRefusal } from "./repayments.ts";
 
-export interface FieldError {
+interface FieldError {
   field: string;
   message: string;
 }
 
 /** Refusals that any route can give. */
-export type CommonRefusal =
+type CommonRefusal =
   | { code: "invalid_request"; errors: FieldError[] }
   | { code: "unauthorized" }
   | { code: "not_found" }

@@ -10,7 +10,7 @@ import { settleStatements, type StatementPosition } from "./replay-periods.ts";
 import { replayFacts } from "./replay.ts";
 import { computeDues } from "./statement.ts";
 
-export type FreezeReason = "operator" | "overdue";
+type FreezeReason = "operator" | "overdue";
 
 export interface LinePosition extends AccountPosition {
   status: LineStatus;

@@ -28,7 +28,7 @@ export interface LineRepayOption {
 }
 
 /** The interest that the statement closing on `periodEnd` would charge, with nothing more paid or bought. */
-export interface InterestForecast {
+interface InterestForecast {
   periodEnd: Day;
   interest: Centavos;
 }

@@ -12,7 +12,7 @@ import {
 } from "./quote.ts";
 import type { DepositTerms } from "./terms.ts";
 
-export type DepositStatus = "awaiting_funding" | "active" | "matured" | "withdrawn" | "discarded";
+type DepositStatus = "awaiting_funding" | "active" | "matured" | "withdrawn" | "discarded";
 
 export interface DepositFacts extends DepositTerms {
   earlyWithdrawalRate: Rate;

@@ -5,7 +5,7 @@ import { getRowAmount } from "./schedule.ts";
 import { computePayableAmount, computePayoff, type InstallmentState, type LoanState } from "./state.ts";
 
 export const INSTALLMENT_STATUSES = ["upcoming", "due", "paid", "late", "cancelled"] as const;
-export type InstallmentStatus = (typeof INSTALLMENT_STATUSES)[number];
+type InstallmentStatus = (typeof INSTALLMENT_STATUSES)[number];
 
 /** An installment turns `due` this many days before its due date. */
 export const DUE_WINDOW_DAY_COUNT: number = 7;

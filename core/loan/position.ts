@@ -10,7 +10,7 @@ import { findNextChangeDay } from "./next-change.ts";
 import { replayLoan } from "./replay.ts";
 import { computeEarnedInterest, computePayoff, type LoanState } from "./state.ts";
 
-export type LoanStatus = "active" | "overdue" | "paid" | "written_off" | "cancelled";
+type LoanStatus = "active" | "overdue" | "paid" | "written_off" | "cancelled";
 
 /** `balance` is the outstanding amount: all that is unpaid on the schedule, penalties included. */
 export interface LoanPosition extends AccountPosition {

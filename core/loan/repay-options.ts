@@ -2,7 +2,7 @@ import { type Centavos, sumAmounts } from "../money.ts";
 import { checkPaymentAmount, type PaymentAmountRefusal } from "../payment.ts";
 import type { LoanPosition } from "./position.ts";
 
-export interface RepayOption {
+interface RepayOption {
   amount: Centavos;
   closesLoan: boolean;
 }

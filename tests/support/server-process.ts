@@ -6,7 +6,6 @@ import { fileURLToPath } from "node:url";
 import { createApiClient } from "./api-client.ts";
 
 type Environment = Record<string, string | undefined>;
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
 export const PRODUCTION_ENTRY = new URL("../../server/main.ts", import.meta.url);
 const DEV_ENTRY = new URL("dev-server-entry.ts", import.meta.url);
