@@ -44,6 +44,10 @@ try {
     customImports: TYPE_MODULES,
     outFile: fileURLToPath(import.meta.resolve("@lending/server/db/schema.generated.ts")),
     verify: process.argv.includes("--verify"),
+  }).catch((error: unknown) => {
+    throw new Error("schema.generated.ts does not match the migrations. Run: npm run db:types", {
+      cause: error,
+    });
   });
 } finally {
   await dropDatabase(databaseUrl);
