@@ -11,7 +11,7 @@ const ESSENTIAL_RESOURCES: Resource[] = ["home", "me", "dues"];
 type PersistedQuery = PersistedClient["clientState"]["queries"][number];
 
 /** Purchase and credit codes, by the id or the expiry time of the object that holds each. */
-export type SecretCodes = Record<string, string>;
+type SecretCodes = Record<string, string>;
 
 /** Splits the cache into JSON that holds no code, for plain storage, and the codes, for the secure store. */
 export function serializeCache(client: PersistedClient): { json: string; codes: SecretCodes } {

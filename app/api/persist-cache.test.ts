@@ -28,7 +28,7 @@ function createMemoryStorage() {
 async function startApp() {
   const queryClient = createQueryClient(() => {});
   const storage = openCustomerStorage(plainStorage, secrets);
-  await persistCache({ queryClient, storage, appVersion: "1.0.0", onRestoreError: expect.unreachable });
+  await persistCache({ queryClient, storage, onRestoreError: expect.unreachable });
   return { queryClient, storage };
 }
 
@@ -55,6 +55,17 @@ test("a response survives restarts years apart", async () => {
     vi.setSystemTime(day);
     expect(await readAfterRestart(["home"])).toEqual(HOME);
   }
+});
+
+test("a cache saved by the first release is restored", async () => {
+  const query = {
+    queryKey: ["home"],
+    queryHash: '["home"]',
+    state: { data: HOME, dataUpdatedAt: 1, status: "success" },
+  };
+  const cache = { buster: "1", timestamp: 1, clientState: { mutations: [], queries: [query] } };
+  await plainStorage.setItem("customer.cache", JSON.stringify(cache));
+  expect(await readAfterRestart(["home"])).toEqual(HOME);
 });
 
 test("a failed refetch keeps the cached response", async () => {

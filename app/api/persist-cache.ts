@@ -12,11 +12,15 @@ import { LOOKUP_RESOURCES, matchesResources } from "./query-client.ts";
 const CACHE_KEY = "cache";
 const CODES_KEY = "codes";
 
+/**
+ * The cache outlives an app update. Increment this only in a release that cannot render the responses which
+ * an earlier one cached: it discards them, and a customer who is offline then sees no balances.
+ */
+const CACHE_FORMAT_VERSION = "1";
+
 interface PersistCacheOptions {
   queryClient: QueryClient;
   storage: CustomerStorage;
-  /** Another version's cache is discarded, since its responses may have another shape. */
-  appVersion: string;
   onRestoreError: (error: unknown) => void;
 }
 
@@ -24,7 +28,6 @@ interface PersistCacheOptions {
 export async function persistCache({
   queryClient,
   storage,
-  appVersion,
   onRestoreError,
 }: PersistCacheOptions): Promise<void> {
   let savedCodes = (await storage.secure.getItem(CODES_KEY)) ?? "{}";
@@ -45,7 +48,7 @@ export async function persistCache({
   const options: PersistQueryClientOptions = {
     queryClient,
     persister,
-    buster: appVersion,
+    buster: CACHE_FORMAT_VERSION,
     maxAge: Infinity,
     dehydrateOptions: {
       shouldDehydrateQuery: (query) =>

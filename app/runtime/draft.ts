@@ -7,9 +7,15 @@ export interface DraftDefinition<Values extends FieldValues> {
   name: string;
   /** JSON values, so "nothing chosen" is null and not undefined. */
   emptyValues: Values;
+  /** Keeps the draft in memory only, because stored drafts are not encrypted. */
+  isSensitive?: boolean;
 }
 
 type Store = Session["storedValues"];
+
+export function getDraftStore(session: Session, { isSensitive }: DraftDefinition<FieldValues>): Store {
+  return isSensitive ? session.memoryValues : session.storedValues;
+}
 
 export function getSavedValues<Values extends FieldValues>(
   store: Store,

@@ -12,7 +12,6 @@ import { revokeSession } from "./revoke-session.ts";
 
 /** One customer's sign-in. Nothing in it is shared with another sign-in. */
 export interface Session {
-  userId: string;
   /** The customer has just signed in, and has never submitted a profile. */
   isNewUser: boolean;
   client: CustomerClient;
@@ -20,6 +19,8 @@ export interface Session {
   storage: CustomerStorage;
   /** Drafts and other small values, by name. See `useStoredValue`. */
   storedValues: StoreApi<Record<string, unknown>>;
+  /** Sensitive drafts, by name. They are never written to storage. */
+  memoryValues: StoreApi<Record<string, unknown>>;
 }
 
 interface SessionState {
@@ -68,14 +69,10 @@ export function createSessionManager({
     const queryClient = createQueryClient(onRequestError);
     const [storedValues] = await Promise.all([
       loadPersistedStore(storage.plain, "values", {}),
-      persistCache({
-        queryClient,
-        storage,
-        appVersion: device.appVersion,
-        onRestoreError: device.crashReporter.reportError,
-      }),
+      persistCache({ queryClient, storage, onRestoreError: device.crashReporter.reportError }),
     ]);
-    return { userId, isNewUser: false, client, queryClient, storage, storedValues };
+    const memoryValues = createStore(() => ({}));
+    return { isNewUser: false, client, queryClient, storage, storedValues, memoryValues };
   }
 
   async function closeSession({ wasEndedByServer }: Pick<SessionState, "wasEndedByServer">): Promise<void> {

@@ -6,6 +6,7 @@ import {
   bindFormToDraft,
   type DraftDefinition,
   discardDraft,
+  getDraftStore,
   getSavedValues,
   readDraft,
   updateDraft,
@@ -20,24 +21,33 @@ interface Draft<Values> {
 }
 
 export function useDraft<Values extends FieldValues>(definition: DraftDefinition<Values>): Draft<Values> {
-  const { storedValues } = useSession();
-  const savedValues = useStore(storedValues, () => getSavedValues(storedValues, definition));
+  const store = getDraftStore(useSession(), definition);
+  const savedValues = useStore(store, () => getSavedValues(store, definition));
   return {
     values: useMemo(() => ({ ...definition.emptyValues, ...savedValues }), [definition, savedValues]),
     isStarted: savedValues !== undefined,
-    updateDraft: (changes) => updateDraft(storedValues, definition, changes),
-    discardDraft: () => discardDraft(storedValues, definition),
+    updateDraft: (changes) => updateDraft(store, definition, changes),
+    discardDraft: () => discardDraft(store, definition),
   };
+}
+
+/** Unlike `useDraft`, it does not render its component again for each keystroke. */
+export function useIsDraftFieldFilled<Values extends FieldValues>(
+  definition: DraftDefinition<Values>,
+  fieldName: keyof Values,
+): boolean {
+  const store = getDraftStore(useSession(), definition);
+  return useStore(store, () => readDraft(store, definition)[fieldName] !== definition.emptyValues[fieldName]);
 }
 
 /** `useForm` for a draft. `definition` must be a module-level constant. */
 export function useDraftForm<Values extends FieldValues>(
   definition: DraftDefinition<Values>,
 ): UseFormReturn<Values> {
-  const { storedValues } = useSession();
+  const store = getDraftStore(useSession(), definition);
   const form = useForm<Values>({
-    defaultValues: readDraft(storedValues, definition) as DefaultValues<Values>,
+    defaultValues: readDraft(store, definition) as DefaultValues<Values>,
   });
-  useEffect(() => bindFormToDraft(form, storedValues, definition), [form, storedValues, definition]);
+  useEffect(() => bindFormToDraft(form, store, definition), [form, store, definition]);
   return form;
 }

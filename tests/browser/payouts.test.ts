@@ -47,3 +47,18 @@ test("no payout is requested if the phone's unlock is refused", async ({ app, wo
   await expect(app.getAlert("Nothing was requested.")).toBeVisible();
   expect((await customer.api.get("/payouts")).items).toEqual([]);
 });
+
+test("a typed account number is kept in memory, and not in storage", async ({ app, page, world }) => {
+  const accountNumber = "001234567890";
+  const customer = await createVerifiedCustomer(world);
+  await overfundDeposit(world, customer);
+  await app.openAs(customer);
+  await app.tapButton("Get my money");
+  await app.fillField("Account or mobile number", accountNumber);
+
+  await app.tapButton("Back");
+  await app.tapButton("Get my money");
+
+  await expect(page.getByRole("textbox", { name: "Account or mobile number" })).toHaveValue(accountNumber);
+  expect((await app.readStorage()).plain).not.toContain(accountNumber);
+});

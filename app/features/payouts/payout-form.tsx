@@ -25,6 +25,7 @@ import type { PayoutMutation } from "./queries.ts";
 const PAYOUT_DRAFT: DraftDefinition<PayoutDestination> = {
   name: "payout",
   emptyValues: { institution: "", accountNumber: "" },
+  isSensitive: true,
 };
 
 interface PayoutFormProps {
