@@ -1,7 +1,7 @@
-import { QueryObserver } from "@tanstack/react-query";
+import { InfiniteQueryObserver, QueryObserver } from "@tanstack/react-query";
 import { beforeEach, expect, test, vi } from "vitest";
 import { createEventHandler, invalidateMissedChanges } from "./live-invalidation.ts";
-import { createQueryClient, getQueryKey } from "./query-client.ts";
+import { createQueryClient, getQueryKey, resetLongLists } from "./query-client.ts";
 
 let queryClient;
 
@@ -11,6 +11,21 @@ function observeRoute(route) {
   new QueryObserver(queryClient, { queryKey: getQueryKey(route, {}), queryFn, initialData: {} }).subscribe(
     () => {},
   );
+  return queryFn;
+}
+
+/** Subscribes to an Activity list of `pageCount` cached pages. Returns its fetch function. */
+function observeActivity(pageCount) {
+  const page = { items: [], nextCursor: "next" };
+  const pages = Array.from({ length: pageCount }, () => page);
+  const queryFn = vi.fn().mockResolvedValue(page);
+  new InfiniteQueryObserver(queryClient, {
+    queryKey: getQueryKey("GET /activity", {}),
+    queryFn,
+    initialPageParam: "",
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    initialData: { pages, pageParams: pages.map(() => "") },
+  }).subscribe(() => {});
   return queryFn;
 }
 
@@ -46,19 +61,40 @@ test("an event restarts a first fetch, whose response may predate it", async () 
 });
 
 test("reconnecting reads again what was read before the gap ended", async () => {
-  const fetchHome = observeRoute("GET /home");
+  const fetchDues = observeRoute("GET /dues");
   await invalidateMissedChanges(queryClient, Date.now() + 1);
-  expect(fetchHome).toHaveBeenCalledOnce();
+  expect(fetchDues).toHaveBeenCalledOnce();
 });
 
-test("Home read during the socket's handshake is not read twice", async () => {
-  const fetchHome = observeRoute("GET /home");
+test("a loan read during the socket's handshake is not read twice", async () => {
+  const fetchLoan = observeRoute("GET /loans/:id");
   await invalidateMissedChanges(queryClient, Date.now() - 1);
-  expect(fetchHome).not.toHaveBeenCalled();
+  expect(fetchLoan).not.toHaveBeenCalled();
 });
 
-test("a repayment read during the socket's handshake is read again", async () => {
-  const fetchRepayment = observeRoute("GET /repayments/:id");
-  await invalidateMissedChanges(queryClient, Date.now() - 1);
-  expect(fetchRepayment).toHaveBeenCalledOnce();
+test.each(["GET /home", "GET /repayments/:id"])(
+  "%s read during the socket's handshake is read again",
+  async (route) => {
+    const fetchRoute = observeRoute(route);
+    await invalidateMissedChanges(queryClient, Date.now() - 1);
+    expect(fetchRoute).toHaveBeenCalledOnce();
+  },
+);
+
+test("an event refetches a short list", async () => {
+  const fetchPage = observeActivity(2);
+  await receiveEvents("account");
+  expect(fetchPage).toHaveBeenCalledTimes(2);
+});
+
+test("an event does not refetch a long list that is on screen", async () => {
+  const fetchPage = observeActivity(10);
+  await receiveEvents("account");
+  expect(fetchPage).not.toHaveBeenCalled();
+});
+
+test("resetting a long list refetches only its first two pages", async () => {
+  const fetchPage = observeActivity(10);
+  await resetLongLists(queryClient);
+  expect(fetchPage).toHaveBeenCalledTimes(2);
 });

@@ -18,8 +18,11 @@ const AFFECTED_RESOURCES: Record<LiveEvent["type"], Resource[]> = {
 
 const LIVE_RESOURCES = Object.values(AFFECTED_RESOURCES).flat();
 
-/** The customer watches these for a result, so even a change during the socket's handshake must not be missed. */
-const AWAITED_RESOURCES: Resource[] = ["applications", "repayments"];
+/**
+ * Read again after every handshake, since a change during it sends no event. The customer watches these for
+ * a result, and a changed Home has the accounts that it contradicts read again.
+ */
+const AWAITED_RESOURCES: Resource[] = ["home", "applications", "repayments", "payouts"];
 
 export function createEventHandler(queryClient: QueryClient): (event: LiveEvent) => void {
   const pendingEventTypes = new Set<LiveEvent["type"]>();

@@ -32,6 +32,8 @@ export function createQueryClient(onError: (error: Error) => void): QueryClient 
         // The socket reports changes, so the age of a response is only a fallback.
         staleTime: 5 * MINUTE_MS,
         gcTime: Infinity,
+        refetchOnWindowFocus: (query) => !isLongList(query.state.data),
+        refetchOnReconnect: (query) => !isLongList(query.state.data),
         // A NetworkError takes the app offline, which pauses the retry until the server answers again.
         retry: (failureCount, error) =>
           error instanceof NetworkError || (isServerError(error) && failureCount < 1),
@@ -62,7 +64,7 @@ export function matchesResources(queryKey: QueryKey, resources: readonly Resourc
   return resources.some((resource) => resource === queryKey[0]);
 }
 
-/** Marks the matching queries stale. Only those that a focused screen shows are refetched now. */
+/** Marks the matching queries stale. Only those that a focused screen shows are refetched now, except long lists. */
 export async function invalidateQueries(
   queryClient: QueryClient,
   predicate: (query: Query) => boolean,
@@ -70,22 +72,39 @@ export async function invalidateQueries(
   for (const query of queryClient.getQueryCache().findAll({ predicate, type: "inactive" })) {
     query.setState({ data: dropLaterPages(query.state.data) });
   }
+  const filters = { predicate: (query: Query) => predicate(query) && !isLongList(query.state.data) };
   // A response in flight may predate the change, and invalidation alone does not restart a first fetch.
-  await queryClient.cancelQueries({ predicate });
-  await queryClient.invalidateQueries({ predicate });
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
+
+/**
+ * Truncates and refetches the long lists in use. Invalidation skips them, since a refetch would cost a request
+ * for each page and truncation would lose the scroll position. Call this when that position no longer matters.
+ */
+export function resetLongLists(queryClient: QueryClient): Promise<void> {
+  const longLists = queryClient
+    .getQueryCache()
+    .findAll({ type: "active", predicate: (query) => isLongList(query.state.data) });
+  for (const query of longLists) query.setState({ data: dropLaterPages(query.state.data) });
+  return invalidateQueries(queryClient, (query) => longLists.includes(query));
 }
 
 export function invalidateResources(queryClient: QueryClient, resources: readonly Resource[]): Promise<void> {
   return invalidateQueries(queryClient, (query) => matchesResources(query.queryKey, resources));
 }
 
-/** Returns any data other than a paged list unchanged. */
+/** Returns any data other than a long list unchanged. */
 export function dropLaterPages(data: unknown): unknown {
-  if (!isPagedData(data) || data.pages.length <= MAX_RETAINED_PAGES) return data;
+  if (!isLongList(data)) return data;
   return {
     pages: data.pages.slice(0, MAX_RETAINED_PAGES),
     pageParams: data.pageParams.slice(0, MAX_RETAINED_PAGES),
   };
+}
+
+function isLongList(data: unknown): data is InfiniteData<unknown> {
+  return isPagedData(data) && data.pages.length > MAX_RETAINED_PAGES;
 }
 
 function isPagedData(data: unknown): data is InfiniteData<unknown> {

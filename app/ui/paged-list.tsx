@@ -1,38 +1,36 @@
-import { FlashList } from "@shopify/flash-list";
-import type { UseInfiniteQueryResult } from "@tanstack/react-query";
-import type { ReactElement, ReactNode } from "react";
+import { type UseInfiniteQueryResult, useQueryClient } from "@tanstack/react-query";
+import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { Stack } from "./layout.tsx";
+import { ActivityIndicator } from "react-native";
+import { resetLongLists } from "../api/query-client.ts";
+import { ErrorNotice } from "./error-notice.tsx";
 import { LoadedSection } from "./loaded.tsx";
-import { useRefreshControl } from "./pull-to-refresh.tsx";
-import { ScrollingTitle } from "./screen.tsx";
 import { useTheme } from "./theme.tsx";
-import { SPACE } from "./tokens.ts";
+import { VirtualList, type VirtualListProps } from "./virtual-list.tsx";
 
-interface PagedListProps<Item> {
+interface PagedListProps<Item> extends Pick<VirtualListProps<Item>, "getKey" | "renderItem" | "header"> {
   /** The result of `useApiPages`. */
   query: UseInfiniteQueryResult<Item[]>;
-  getKey: (item: Item) => string;
-  /** `previousItem` lets a row start a group, such as a new day. Rows are recycled, so they hold no state. */
-  renderItem: (item: Item, previousItem: Item | undefined) => ReactElement;
-  /** Sections that scroll above the rows. */
-  header?: ReactNode;
+  /** Omits the items for which it is false, such as those of a type that only a newer server knows. */
+  canRenderItem?: (item: Item) => boolean;
   /** An `EmptyState`. */
   empty: ReactNode;
 }
 
-/** A virtualised screen body that fetches the next page as its end nears. Use it in place of `ScreenBody`. */
+/** A `VirtualList` that fetches the next page as its end nears. */
 export function PagedList<Item>({
   query,
-  getKey,
-  renderItem,
-  header,
+  canRenderItem,
   empty,
+  ...listProps
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const refreshControl = useRefreshControl();
+  const queryClient = useQueryClient();
+  const items = useMemo(
+    () => query.data?.filter((item) => canRenderItem?.(item) ?? true) ?? [],
+    [query.data, canRenderItem],
+  );
 
   async function fetchNextPage(): Promise<void> {
     if (!query.hasNextPage || query.isFetchingNextPage) return;
@@ -42,46 +40,23 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlashList
-      data={query.data}
-      keyExtractor={getKey}
-      renderItem={({ item, index }) => renderItem(item, query.data?.[index - 1])}
+    <VirtualList
+      {...listProps}
+      items={items}
+      onStartReached={() => void resetLongLists(queryClient)}
       onEndReached={() => void fetchNextPage()}
-      onEndReachedThreshold={1}
-      // New rows arrive at the top, where the default would keep them scrolled out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
-      // A hardware keyboard or a switch can then scroll rows that are not controls.
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      ListHeaderComponent={
-        <>
-          <ScrollingTitle />
-          {header !== undefined && (
-            <Stack gap="xl" style={styles.section}>
-              {header}
-            </Stack>
-          )}
-        </>
+      empty={
+        <LoadedSection query={query} skeleton="list">
+          {() => empty}
+        </LoadedSection>
       }
-      ListEmptyComponent={
-        <View style={styles.section}>
-          <LoadedSection query={query} skeleton="list">
-            {() => empty}
-          </LoadedSection>
-        </View>
-      }
-      ListFooterComponent={
-        <View style={styles.section}>
-          {query.isFetchingNextPage && (
-            <ActivityIndicator aria-label={t("common.loading")} color={colors.action} />
-          )}
-        </View>
+      footer={
+        query.isFetchingNextPage ? (
+          <ActivityIndicator aria-label={t("common.loading")} color={colors.action} />
+        ) : (
+          query.isFetchNextPageError && <ErrorNotice error={query.error} onRetry={fetchNextPage} />
+        )
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  section: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
-});

@@ -1,5 +1,5 @@
 import { fromPesos } from "@lending/core/money.ts";
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 import { createLineHolder } from "../support/credit-line.ts";
 import { type Customer, signIn } from "../support/customers.ts";
 import { overfundDeposit, requestPayout } from "../support/deposits.ts";
@@ -15,6 +15,18 @@ async function openActivity(app: AppDriver, customer: Customer) {
 
 function getRows(page: Page) {
   return page.getByRole("button", { name: /^(Payment|Purchase|Cashback|Raffle entry)/ });
+}
+
+async function scrollUntilVisible(page: Page, target: Locator, stepPixels: number) {
+  await expect
+    .poll(
+      async () => {
+        await page.mouse.wheel(0, stepPixels);
+        return target.isVisible();
+      },
+      { intervals: [100] },
+    )
+    .toBe(true);
 }
 
 test("rows are grouped by Manila's day, newest first", async ({ app, page, world }) => {
@@ -51,15 +63,7 @@ test("scrolling reads page after page, and renders only the rows nearby", async 
   await openActivity(app, customer);
   await getRows(page).first().hover();
 
-  await expect
-    .poll(
-      async () => {
-        await page.mouse.wheel(0, 2000);
-        return page.getByRole("heading", { name: "Jan 15" }).isVisible();
-      },
-      { intervals: [100] },
-    )
-    .toBe(true);
+  await scrollUntilVisible(page, page.getByRole("heading", { name: "Jan 15" }), 2000);
 
   expect(await getRows(page).count()).toBeLessThan(35);
 });
@@ -88,4 +92,44 @@ test("each kind of row opens its detail", async ({ app, world }) => {
     await expect(app.getText(expectedText).first()).toBeVisible();
     await app.tapButton("Back");
   }
+});
+
+test("a long list shows a new row once it is scrolled back to the top", async ({ app, page, world }) => {
+  await startRaffle(world);
+  const { customer, makePurchase } = await createLineHolder(world);
+  await visitDaily(world, customer, 70);
+  await openActivity(app, customer);
+  await getRows(page).first().hover();
+  await scrollUntilVisible(page, page.getByRole("heading", { name: "Jan 15" }), 2000);
+
+  await makePurchase(fromPesos(1000));
+
+  await scrollUntilVisible(page, app.getCard("Purchase"), -2000);
+});
+
+test("a row of a type that only a newer server knows is skipped", async ({ app, page, world }) => {
+  const { customer, makePurchase } = await createLineHolder(world);
+  await makePurchase(fromPesos(1000));
+  await app.prependUnknownItem("/activity");
+
+  await openActivity(app, customer);
+
+  await expect(getRows(page)).toHaveCount(2);
+  await app.restoreApi();
+});
+
+test("a page that fails to load offers Retry at the end of the list", async ({ app, page, world }) => {
+  await startRaffle(world);
+  const customer = await signIn(world);
+  await visitDaily(world, customer, 35);
+  await openActivity(app, customer);
+  await getRows(page).first().hover();
+  await app.failApi("/activity");
+  const retryButton = page.getByRole("alert").getByRole("button", { name: "Retry" });
+  await scrollUntilVisible(page, retryButton, 2000);
+  await app.restoreApi();
+
+  await retryButton.click();
+
+  await scrollUntilVisible(page, page.getByRole("heading", { name: "Jan 15" }), 2000);
 });

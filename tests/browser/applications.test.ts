@@ -8,12 +8,12 @@ import { test } from "./support/fixtures.ts";
 import { getPurchaseCode } from "./support/loans.ts";
 
 async function openApprovedApplication(app: AppDriver, world: World, approval?: Approval) {
-  const { customer, request } = await createApplicant(world);
+  const { customer, store, request } = await createApplicant(world);
   const application = await createApprovedApplication(world, customer, request, approval);
   await app.openAs(customer);
   await app.tapCard("Product loan");
   await expect(getPurchaseCode(app, application)).toBeVisible();
-  return { customer, application };
+  return { customer, store, application };
 }
 
 test("a live code shows after a cold start with no signal", async ({ app, world }) => {
@@ -109,4 +109,19 @@ test("a rejection's note stays reachable from Products", async ({ app, world }) 
   await app.getText("Not approved").click();
 
   await expect(app.getText("Try a smaller amount.")).toBeVisible();
+});
+
+test("the cashier's confirmation reaches the code's screen and Home when the socket is blocked", async ({
+  app,
+  page,
+  world,
+}) => {
+  await page.routeWebSocket("**/live", (socket) => socket.close());
+  const { store, application } = await openApprovedApplication(app, world);
+
+  await store.api.post("/pos/confirmations", { code: application.purchaseCode, amount: application.amount });
+
+  await expect(app.getText("Your loan has started.")).toBeVisible({ timeout: 30_000 });
+  await app.tapButton("Back");
+  await expect(app.getCard("Product loan")).toContainText("₱12,720.00");
 });

@@ -115,6 +115,19 @@ test("a statement with only its minimum paid shows what was carried over", async
   await expect(app.getText("Minimum paid")).toBeVisible();
 });
 
+test("a long statement renders only the rows nearby", async ({ app, page, world }) => {
+  const luz = await createLineHolder(world);
+  for (let count = 0; count < 40; count++) await luz.makePurchase(fromPesos(100));
+  await world.setClock("2027-02-01");
+  await openStatement(app, luz, "January 15, 2027");
+
+  await app.getText("Issued by").scrollIntoViewIfNeeded();
+
+  const rows = page.getByRole("button", { name: "Interest-free until" });
+  await expect(rows.first()).toBeVisible();
+  expect(await rows.count()).toBeLessThan(25);
+});
+
 test("a statement can be shared as a PDF", async ({ app, page, world }) => {
   await openStatement(app, await createBilledLine(world), "January 15, 2027");
 

@@ -85,3 +85,15 @@ test("a setting that cannot be saved moves back, with a message", async ({ app, 
   await expect(app.getAlert("We couldn't reach our server")).toBeVisible();
   await expect(raffleSwitch).toBeChecked();
 });
+
+test("the feed skips an item of a type that only a newer server knows", async ({ app, world }) => {
+  const { customer, payLoan } = await createBorrower(world);
+  await payLoan(fromPesos(500));
+  await app.prependUnknownItem("/notifications");
+  await app.openAs(customer);
+
+  await app.tapCard("Notifications");
+
+  await expect(app.getText("We received your payment")).toBeVisible();
+  await app.restoreApi();
+});

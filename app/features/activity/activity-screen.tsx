@@ -1,4 +1,5 @@
 import { ACTIVITY_TYPES, type ActivityType } from "@lending/core/activity.ts";
+import type { ActivityItem } from "@lending/core/api/activity.ts";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -40,6 +41,7 @@ export function ActivityScreen(): ReactNode {
             key={kind}
             query={query}
             header={kind && <ActiveFilter kind={kind} onClear={() => setKind(undefined)} />}
+            canRenderItem={isKnownActivityItem}
             getKey={(item) => item.id}
             renderItem={(item, previousItem) => (
               <>
@@ -69,6 +71,10 @@ export function ActivityScreen(): ReactNode {
       </Sheet>
     </Screen>
   );
+}
+
+function isKnownActivityItem({ type }: ActivityItem): boolean {
+  return ACTIVITY_TYPES.includes(type);
 }
 
 function ActiveFilter({ kind, onClear }: { kind: ActivityType; onClear: () => void }): ReactNode {

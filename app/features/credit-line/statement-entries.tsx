@@ -1,56 +1,92 @@
 import type { StatementDetail } from "@lending/core/api/credit-line.ts";
 import { negateAmount } from "@lending/core/money.ts";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useFormat } from "../../i18n/use-format.ts";
-import { ListCard } from "../../ui/card.tsx";
-import { Section } from "../../ui/layout.tsx";
+import { Divider } from "../../ui/layout.tsx";
 import { ListRow } from "../../ui/list-row.tsx";
 import { Money } from "../../ui/money.tsx";
+import { Heading } from "../../ui/text.tsx";
+import { SPACE } from "../../ui/tokens.ts";
+import { VirtualList } from "../../ui/virtual-list.tsx";
 import { TransactionRow } from "./transaction-row.tsx";
 
-export function StatementEntries({ statement }: { statement: StatementDetail }): ReactNode {
+type Entry =
+  | { kind: "purchase"; record: StatementDetail["purchases"][number] }
+  | { kind: "refund"; record: StatementDetail["refunds"][number] }
+  | { kind: "payment"; record: StatementDetail["payments"][number] };
+
+const HEADING_KEYS = {
+  purchase: "creditLine.purchases",
+  refund: "creditLine.statement.refunds",
+  payment: "creditLine.statement.payments",
+} as const;
+
+interface StatementEntriesProps {
+  statement: StatementDetail;
+  header: ReactNode;
+  footer: ReactNode;
+}
+
+/** A screen body that lists the statement's purchases, refunds and payments, which can number hundreds. */
+export function StatementEntries({ statement, header, footer }: StatementEntriesProps): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
-  const navigation = useNavigation();
   return (
-    <>
-      <EntrySection title={t("creditLine.purchases")}>
-        {statement.purchases.map((purchase) => (
-          <TransactionRow key={purchase.id} transaction={purchase} />
-        ))}
-      </EntrySection>
-      <EntrySection title={t("creditLine.statement.refunds")}>
-        {statement.refunds.map((refund) => (
-          <ListRow
-            key={refund.id}
-            title={refund.storeName}
-            subtitle={format.day(refund.day)}
-            trailing={<Money amount={negateAmount(refund.amount)} />}
-            onPress={() => navigation.navigate("CreditTransaction", { id: refund.creditTxnId })}
-          />
-        ))}
-      </EntrySection>
-      <EntrySection title={t("creditLine.statement.payments")}>
-        {statement.payments.map((payment) => (
-          <ListRow
-            key={payment.id}
-            title={format.day(payment.day)}
-            trailing={<Money amount={negateAmount(payment.amount)} />}
-            onPress={() => navigation.navigate("Repayment", { id: payment.id })}
-          />
-        ))}
-      </EntrySection>
-    </>
+    <VirtualList
+      items={listEntries(statement)}
+      getKey={({ record }) => record.id}
+      header={header}
+      footer={footer}
+      renderItem={(entry, previousEntry) => (
+        <>
+          {entry.kind === previousEntry?.kind ? (
+            <Divider />
+          ) : (
+            <Heading style={styles.heading}>{t(HEADING_KEYS[entry.kind])}</Heading>
+          )}
+          <EntryRow {...entry} />
+        </>
+      )}
+    />
   );
 }
 
-function EntrySection({ title, children }: { title: string; children: ReactElement[] }): ReactNode {
-  if (children.length === 0) return null;
-  return (
-    <Section title={title}>
-      <ListCard>{children}</ListCard>
-    </Section>
-  );
+function listEntries({ purchases, refunds, payments }: StatementDetail): Entry[] {
+  return [
+    ...purchases.map((record): Entry => ({ kind: "purchase", record })),
+    ...refunds.map((record): Entry => ({ kind: "refund", record })),
+    ...payments.map((record): Entry => ({ kind: "payment", record })),
+  ];
 }
+
+function EntryRow({ kind, record }: Entry): ReactNode {
+  const format = useFormat();
+  const navigation = useNavigation();
+  switch (kind) {
+    case "purchase":
+      return <TransactionRow transaction={record} />;
+    case "refund":
+      return (
+        <ListRow
+          title={record.storeName}
+          subtitle={format.day(record.day)}
+          trailing={<Money amount={negateAmount(record.amount)} />}
+          onPress={() => navigation.navigate("CreditTransaction", { id: record.creditTxnId })}
+        />
+      );
+    case "payment":
+      return (
+        <ListRow
+          title={format.day(record.day)}
+          trailing={<Money amount={negateAmount(record.amount)} />}
+          onPress={() => navigation.navigate("Repayment", { id: record.id })}
+        />
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.lg },
+});

@@ -12,7 +12,6 @@ import { Stack } from "../../ui/layout.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
 import { PdfRow } from "../../ui/pdf-row.tsx";
 import { Row } from "../../ui/row.tsx";
-import { ScreenBody } from "../../ui/screen-body.tsx";
 import { Screen } from "../../ui/screen.tsx";
 import { Text } from "../../ui/text.tsx";
 import { describeMinimumDue } from "./explanations.ts";
@@ -28,12 +27,16 @@ export function StatementScreen({ route }: ScreenProps<"Statement">): ReactNode 
     <Screen title={t("creditLine.statement.title")}>
       <Loaded query={useStatement(route.params.id)}>
         {(statement) => (
-          <ScreenBody>
-            <StatementOverview statement={statement} />
-            <StatementSummary statement={statement} />
-            <StatementEntries statement={statement} />
-            <IssuerDetails issuer={statement.issuer} />
-          </ScreenBody>
+          <StatementEntries
+            statement={statement}
+            header={
+              <>
+                <StatementOverview statement={statement} />
+                <StatementSummary statement={statement} />
+              </>
+            }
+            footer={<IssuerDetails issuer={statement.issuer} />}
+          />
         )}
       </Loaded>
     </Screen>

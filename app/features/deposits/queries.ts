@@ -15,12 +15,14 @@ export function useLatestPayout(depositId: string): Payout | undefined {
 
 export function useCreateDeposit(): ApiMutation<"POST /deposits"> {
   return useApiMutation("POST /deposits", {
-    invalidates: ["me", "offers", "home"],
+    invalidates: ["deposits", "applications", "home", "offers", "me"],
     updateCache: (queryClient, deposit) =>
       setCachedResponse(queryClient, "GET /deposits/:id", { params: { id: deposit.id } }, deposit),
   });
 }
 
 export function useDiscardDeposit(): ApiMutation<"DELETE /deposits/:id"> {
-  return useApiMutation("DELETE /deposits/:id", { invalidates: ["deposits", "offers", "home"] });
+  return useApiMutation("DELETE /deposits/:id", {
+    invalidates: ["deposits", "applications", "home", "offers"],
+  });
 }

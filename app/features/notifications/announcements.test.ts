@@ -60,3 +60,7 @@ describe.each(LANGUAGES)("in %s", (language) => {
     expect(`${title} ${body}`).not.toMatch(/[₱\d]/);
   });
 });
+
+test("an item of a type that only a newer server knows is not announced", () => {
+  expect(selectAnnouncements([createItem("new", { type: "unknown" })], [], ALL_KINDS)).toEqual([]);
+});

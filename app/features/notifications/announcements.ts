@@ -2,7 +2,7 @@ import type { FeedItem } from "@lending/core/api/notifications.ts";
 import { NOTIFICATION_KINDS, type NotificationKind } from "@lending/core/profile.ts";
 import type { TFunction } from "i18next";
 import type { LocalNotification } from "../../device.ts";
-import { describeFeedItem } from "./describe-feed-item.ts";
+import { describeFeedItem, isKnownFeedItem } from "./describe-feed-item.ts";
 
 /** Only this many of the newest items can be announced, so a long absence does not flood the phone. */
 const RECENT_ITEM_COUNT = 10;
@@ -19,6 +19,7 @@ export function selectAnnouncements(
 ): FeedItem[] {
   return items
     .slice(0, RECENT_ITEM_COUNT)
+    .filter(isKnownFeedItem)
     .filter((item) => !knownIds.includes(item.id) && !item.isRead && enabledKinds[getKind(item)])
     .reverse();
 }

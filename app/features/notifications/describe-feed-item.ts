@@ -10,6 +10,25 @@ interface FeedItemDescription {
   destination: Destination;
 }
 
+const KNOWN_TYPES: Record<FeedItem["type"], true> = {
+  installment_due: true,
+  payment_result: true,
+  charges_lifted: true,
+  application_decision: true,
+  raffle_entry: true,
+  raffle_prize: true,
+  kyc_decision: true,
+  deposit_matured: true,
+  payout_result: true,
+  refund: true,
+  new_sign_in: true,
+};
+
+/** A newer server may send a type that this version cannot describe. */
+export function isKnownFeedItem({ type }: FeedItem): boolean {
+  return type in KNOWN_TYPES;
+}
+
 export function describeFeedItem(t: TFunction, item: FeedItem): FeedItemDescription {
   switch (item.type) {
     case "installment_due":

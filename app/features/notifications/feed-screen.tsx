@@ -12,15 +12,16 @@ import { EmptyIllustration } from "../../ui/illustrations/states.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
 import { PagedList } from "../../ui/paged-list.tsx";
 import { Screen } from "../../ui/screen.tsx";
+import { isKnownFeedItem } from "./describe-feed-item.ts";
 import { FeedRow } from "./feed-row.tsx";
-import { useDropLaterPagesOnExit, useFeed, useMarkRead } from "./queries.ts";
+import { useFeed, useFeedResetOnExit, useMarkRead } from "./queries.ts";
 
 export function FeedScreen({ navigation }: ScreenProps<"Notifications">): ReactNode {
   const { t } = useTranslation();
   const query = useFeed();
   const unreadIds = useUnreadIds(query.data ?? []);
   useReadReceipt(query.data?.[0]);
-  useDropLaterPagesOnExit();
+  useFeedResetOnExit();
   return (
     <Screen
       title={t("notifications.title")}
@@ -36,6 +37,7 @@ export function FeedScreen({ navigation }: ScreenProps<"Notifications">): ReactN
         {() => (
           <PagedList
             query={query}
+            canRenderItem={isKnownFeedItem}
             getKey={(item) => item.id}
             renderItem={(item, previousItem) => (
               <>

@@ -1,7 +1,7 @@
 import type { FeedItem } from "@lending/core/api/notifications.ts";
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { dropLaterPages } from "../../api/query-client.ts";
+import { resetLongLists } from "../../api/query-client.ts";
 import { type ApiMutation, useApiMutation } from "../../api/use-api-mutation.ts";
 import { useApiPages } from "../../api/use-api-query.ts";
 import { useSession } from "../../runtime/contexts.ts";
@@ -14,11 +14,8 @@ export function useMarkRead(): ApiMutation<"POST /notifications/read"> {
   return useApiMutation("POST /notifications/read", { invalidates: ["home", "notifications"] });
 }
 
-/** The feed stays subscribed for announcements, so each event would otherwise refetch every page scrolled to. */
-export function useDropLaterPagesOnExit(): void {
+/** The feed stays subscribed for announcements, and no event would refetch it while it is a long list. */
+export function useFeedResetOnExit(): void {
   const { queryClient } = useSession();
-  useEffect(
-    () => () => void queryClient.setQueriesData({ queryKey: ["notifications"] }, dropLaterPages),
-    [queryClient],
-  );
+  useEffect(() => () => void resetLongLists(queryClient), [queryClient]);
 }

@@ -73,7 +73,9 @@ export function createAppDriver(page: Page, world: World) {
 
   /** A card or a row, whose name is its `title` followed by the rest of its text. */
   function getCard(title: string) {
-    return page.getByRole("button", { name: new RegExp(`^${RegExp.escape(title)}`) }).first();
+    // An accessible name has plain spaces where a date has no-break ones.
+    const prefix = RegExp.escape(title.replaceAll("\u00a0", " "));
+    return page.getByRole("button", { name: new RegExp(`^${prefix}`) }).first();
   }
 
   return {
@@ -111,7 +113,15 @@ export function createAppDriver(page: Page, world: World) {
           },
         }),
       ),
-    /** Ends `blockApi` and `failApi`. */
-    restoreApi: () => page.unrouteAll(),
+    /** The list at `path` starts with an item of a type that the app does not know, as from a newer server. */
+    prependUnknownItem: (path: string) =>
+      page.route(`${world.url}${path}`, async (route) => {
+        const response = await route.fetch();
+        const { items, nextCursor } = await response.json();
+        const unknownItem = { ...items[0], id: "unknown", type: "unknown" };
+        await route.fulfill({ response, json: { items: [unknownItem, ...items], nextCursor } });
+      }),
+    /** Ends `blockApi`, `failApi` and `prependUnknownItem`. */
+    restoreApi: () => page.unrouteAll({ behavior: "ignoreErrors" }),
   };
 }
