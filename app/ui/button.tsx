@@ -104,13 +104,14 @@ export function LinkButton({ label, accessibleName, icon, onPress }: LinkButtonP
 interface IconButtonProps {
   icon: LucideIcon;
   label: string;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
-export function IconButton({ icon, label, onPress }: IconButtonProps): ReactNode {
+export function IconButton({ icon, label, isDisabled = false, onPress }: IconButtonProps): ReactNode {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.iconButton}>
-      <Icon icon={icon} />
+    <Touchable aria-label={label} disabled={isDisabled} onPress={() => onPress()} style={styles.iconButton}>
+      <Icon icon={icon} color={isDisabled ? "hairline" : "text"} />
     </Touchable>
   );
 }

@@ -13,7 +13,7 @@ interface PillsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A compact single choice among short labels: a filter, or a term in months. */
+/** A compact single choice among short labels. */
 export function Pills<Value>({ label, options, value, onChange }: PillsProps<Value>): ReactNode {
   const { colors } = useTheme();
   return (

@@ -133,3 +133,26 @@ test("a location block that began during the review is explained on submitting",
   await expect(page.getByRole("heading", { name: "Available only in the Philippines" })).toBeVisible();
   await expect(page.getByRole("button", { name: "Check my location again" })).toBeVisible();
 });
+
+test("a motorcycle loan can have a term between the common ones", async ({ app, world }) => {
+  await app.openAs(await createVerifiedCustomer(world));
+  await openMotorcycleLoanReview(app);
+  await app.tapButton("Change the price or plan");
+
+  await app.tapButton("One month less");
+  await app.tapButton("Continue");
+  await app.tapButton("Submit application");
+
+  await expect(app.getText("Application sent")).toBeVisible();
+  await expect(app.getText("For 35 months")).toBeVisible();
+});
+
+test("a motorcycle loan's term stops at 12 and at 36 months", async ({ app, page, world }) => {
+  await app.openAs(await createVerifiedCustomer(world));
+  await app.tapCard("Motorcycle loan");
+
+  await app.chooseOption("12");
+  await expect(page.getByRole("button", { name: "One month less" })).toBeDisabled();
+  await app.chooseOption("36");
+  await expect(page.getByRole("button", { name: "One month more" })).toBeDisabled();
+});

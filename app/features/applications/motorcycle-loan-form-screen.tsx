@@ -15,10 +15,8 @@ import { useTranslation } from "react-i18next";
 import { useDraftForm } from "../../runtime/use-draft.ts";
 import { Button } from "../../ui/button.tsx";
 import { Card } from "../../ui/card.tsx";
-import { FieldFrame } from "../../ui/form/field-frame.tsx";
 import { MoneyField, readAmount } from "../../ui/form/money-field.tsx";
 import type { ValidationResult } from "../../ui/form/use-field.ts";
-import { Pills } from "../../ui/pills.tsx";
 import { ScreenBody } from "../../ui/screen-body.tsx";
 import { Screen } from "../../ui/screen.tsx";
 import { Caption } from "../../ui/text.tsx";
@@ -26,11 +24,7 @@ import { OfferGate } from "../products/offer-gate.tsx";
 import { MOTORCYCLE_LOAN_DRAFT, type MotorcycleLoanValues } from "./drafts.ts";
 import { MonthlyPaymentCard } from "./monthly-payment-card.tsx";
 import { QuoteTotals } from "./quote-figures.tsx";
-
-const TERM_OPTIONS = [12, 18, 24, 30, 36].map((termMonths) => ({
-  value: termMonths,
-  label: String(termMonths),
-}));
+import { TermPicker } from "./term-picker.tsx";
 
 export function MotorcycleLoanFormScreen(): ReactNode {
   const { t } = useTranslation();
@@ -82,14 +76,7 @@ function MotorcycleLoanForm({ monthlyRate }: { monthlyRate: Rate }): ReactNode {
         }
         validate={validateDownPayment}
       />
-      <FieldFrame label={t("applications.motoForm.term")}>
-        <Pills
-          label={t("applications.motoForm.term")}
-          options={TERM_OPTIONS}
-          value={termMonths}
-          onChange={(value) => setValue("termMonths", value)}
-        />
-      </FieldFrame>
+      <TermPicker termMonths={termMonths} onChange={(value) => setValue("termMonths", value)} />
       {request ? (
         <MonthlyPaymentCard label={t("applications.motoForm.estimate")} request={request}>
           <QuoteTotals quote={quoteLoan(toLoanTerms(request))} downPayment={request.downPayment} />

@@ -25,6 +25,8 @@ export const applications = {
     leastRate: "At least {{rate, percent}} of the price, paid at the dealer.",
     leastAmount: "At least {{amount, money}} ({{rate, percent}}), paid at the dealer.",
     term: "Months to pay",
+    shorterTerm: "One month less",
+    longerTerm: "One month more",
     estimate: "Estimated monthly payment",
     estimateHint:
       "Your monthly payment will show here. Interest is {{rate, percent}} a month on what you still owe.",

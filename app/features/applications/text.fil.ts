@@ -29,6 +29,8 @@ export const applications: Translation<typeof english> = {
     leastRate: "Hindi bababa sa {{rate, percent}} ng presyo, babayaran sa dealer.",
     leastAmount: "Hindi bababa sa {{amount, money}} ({{rate, percent}}), babayaran sa dealer.",
     term: "Ilang buwang huhulugan",
+    shorterTerm: "Bawasan ng isang buwan",
+    longerTerm: "Dagdagan ng isang buwan",
     estimate: "Tantiyang buwanang hulog",
     estimateHint:
       "Dito lalabas ang buwanang hulog mo. {{rate, percent}} kada buwan ang interes sa natitira mong utang.",
