@@ -1,6 +1,5 @@
 // The phone's clock can be wrong, so screens take the time from these hooks and never from `new Date()`.
-import { type Day, MINUTE_MS, SECOND_MS, toManilaDay } from "@lending/core/day.ts";
-import { useMemo } from "react";
+import { type Day, SECOND_MS, toManilaDay } from "@lending/core/day.ts";
 import { useStore } from "zustand";
 import { useRuntime } from "../runtime/contexts.ts";
 
@@ -12,12 +11,6 @@ export function useClockOffset(): number {
 /** Manila's day by the server's clock. */
 export function useToday(): Day {
   return useClockValue((now) => toManilaDay(new Date(now)));
-}
-
-/** The server's time, rounded down to the minute. */
-export function useNow(): Date {
-  const minuteCount = useClockValue((now) => Math.floor(now / MINUTE_MS));
-  return useMemo(() => new Date(minuteCount * MINUTE_MS), [minuteCount]);
 }
 
 /** Whether the server's time has reached `instant`. */

@@ -1,10 +1,4 @@
-import {
-  formatDay,
-  formatInstant,
-  formatLongDay,
-  formatMonthName,
-  formatTime,
-} from "@lending/core/day-text.ts";
+import { formatDay, formatInstant, formatLongDay, formatTime } from "@lending/core/day-text.ts";
 import type { Day } from "@lending/core/day.ts";
 import type { Language } from "@lending/core/language.ts";
 import { formatLimit, formatMoney } from "@lending/core/money-text.ts";
@@ -29,8 +23,6 @@ export interface FormatValues {
   day: Day;
   /** "February 15, 2027" */
   longDay: Day;
-  /** "February" */
-  month: Day;
   /** "2:14 PM" */
   time: string | Date;
   /** "2:14 PM", with the day if it is not today. */
@@ -55,15 +47,19 @@ export function createFormatters({ t, getLanguage, getToday }: FormatContext): F
     limit: formatLimit,
     percent: (rate) => formatPercent(rate, EXACT_PERCENT_DECIMALS),
     roundedPercent: (rate) => formatPercent(rate),
-    day: (day) => formatDay(day, getLanguage(), getToday()),
-    longDay: (day) => formatLongDay(day, getLanguage()),
-    month: (day) => formatMonthName(day, getLanguage()),
-    time: (instant) => formatTime(new Date(instant)),
-    instant: (instant) => formatInstant(new Date(instant), getLanguage(), getToday()),
+    day: (day) => preventLineBreaks(formatDay(day, getLanguage(), getToday())),
+    longDay: (day) => preventLineBreaks(formatLongDay(day, getLanguage())),
+    time: (instant) => preventLineBreaks(formatTime(new Date(instant))),
+    instant: (instant) => preventLineBreaks(formatInstant(new Date(instant), getLanguage(), getToday())),
     duration: (seconds) => describeDuration(t, seconds),
     // Apat, anim and siyam end in a consonant, so their linker is a separate word.
     linked: (count) => ([4, 6, 9].includes(count % 10) ? `${count} na` : String(count)),
   };
+}
+
+/** Makes each space a no-break space, except after a comma: a line never ends between "Apr" and "10". */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(/([^,]) /g, "$1\u00a0");
 }
 
 function describeDuration(t: TFunction, seconds: number): string {

@@ -56,13 +56,13 @@ test("a value that looks like a placeholder stays text", () => {
 });
 
 test.each([
-  ["2027-01-05", "2 days late · was due Jan 5"],
-  ["2027-01-06", "1 day late · was due Jan 6"],
+  ["2027-01-05", "2 days late · was due Jan\u00a05"],
+  ["2027-01-06", "1 day late · was due Jan\u00a06"],
   ["2027-01-07", "Due today"],
-  ["2027-01-08", "Due tomorrow · Jan 8"],
-  ["2027-01-14", "Due in 7 days · Jan 14"],
-  ["2027-01-15", "Due Jan 15"],
-  ["2028-02-15", "Due Feb 15, 2028"],
+  ["2027-01-08", "Due tomorrow · Jan\u00a08"],
+  ["2027-01-14", "Due in 7 days · Jan\u00a014"],
+  ["2027-01-15", "Due Jan\u00a015"],
+  ["2028-02-15", "Due Feb\u00a015, 2028"],
 ])("a due date of %s reads %s", (day, expected) => {
   expect(describeDueDate(english.t, day, TODAY)).toBe(expected);
 });
@@ -73,6 +73,10 @@ test.each([
   [3601, "2 hours"],
 ])("a wait of %i seconds is rounded up to %s", (seconds, expected) => {
   expect(formatters.duration(seconds)).toBe(expected);
+});
+
+test("an instant can break across lines only after a comma", () => {
+  expect(formatters.instant("2028-02-15T06:14:00Z")).toBe("Feb\u00a015, 2028, 2:14\u00a0PM");
 });
 
 test("a screen reader hears pesos and centavos", () => {

@@ -33,7 +33,7 @@ export const refusals: Translation<typeof english> = {
   kyc_already_submitted: "Natanggap na namin ang mga detalye mo. Tingnan ang verification mo sa Account.",
   name_invalid: "Ilagay ang buong pangalan mo gaya ng nasa ID.",
   birth_date_invalid: "Maglagay ng totoong petsa, gaya ng nasa ID mo.",
-  under_age: "Dapat ay {{minAge}} taong gulang ka pataas. Suriin ang petsa ng kapanganakan mo.",
+  under_age: "Dapat ay {{minAge}} taong gulang ka pataas. Suriin ang kaarawan mo.",
   photo_missing: "May litratong hindi nakarating sa amin. Kunan ulit ang ID mo at mag-selfie.",
   photo_unreadable: "Hindi namin mabuksan ang litrato. Kumuha ulit.",
   photo_too_large: "Lampas sa {{maxMegapixels}} megapixel ang litrato. Kumuha ulit gamit ang app.",
@@ -67,25 +67,26 @@ export const refusals: Translation<typeof english> = {
   line_not_active: "Hindi magagamit ang credit line mo ngayon. Buksan ito para makita kung bakit.",
   line_has_balance: "Bayaran muna ang natitirang {{payoff, money}} bago isara ang credit line mo.",
   over_available:
-    "{{available, money}} ang available mo. Huwag lumampas dito, o magbayad muna para madagdagan.",
+    "{{available, money}} ang magagamit mo. Huwag lumampas dito, o magbayad muna para madagdagan.",
 
   deposit_below_minimum: "Nagsisimula sa {{minimum, limit}} ang time deposit. Maglagay ng ganito o higit pa.",
   deposit_over_maximum:
     "Hanggang {{maximum, limit}} ang isang time deposit. Maglagay ng ganito o mas mababa.",
-  funding_amount_mismatch: "Pondohan ang deposit sa iisang bayad na {{principal, money}}.",
-  deposit_already_funded: "May pondo na ang deposit na ito. Buksan ito sa Home para tingnan o i-withdraw.",
-  nothing_to_withdraw: "Walang mawi-withdraw sa deposit na ito. Buksan ito para makita ang status.",
+  funding_amount_mismatch: "Pondohan ang deposito sa iisang bayad na {{principal, money}}.",
+  deposit_already_funded: "May pondo na ang depositong ito. Buksan ito sa Home para tingnan o i-withdraw.",
+  nothing_to_withdraw: "Walang mawi-withdraw sa depositong ito. Buksan ito para makita ang status.",
 
   nothing_to_pay: "Wala ka nang babayaran dito.",
   payment_below_minimum: "Maglagay ng {{minimum, money}} o higit pa.",
-  payment_over_payoff: "Bayad na ang lahat sa {{payoff, money}}. Maglagay ng ganito o mas mababa.",
+  payment_over_payoff:
+    "Sapat na ang {{payoff, money}} para mabayaran ang lahat. Maglagay ng ganito o mas mababa.",
   payment_provider_unavailable:
     "Hindi sumasagot ang payment service. Hindi ka nasingil. Subukan ulit pagkalipas ng ilang minuto.",
   nothing_owed: "Walang perang naghihintay para sa iyo. Tingnan sa Aktibidad ang mga dati mong payout.",
   payout_already_requested: "Nahiling mo na ang perang ito. Subaybayan ito sa Aktibidad.",
 
-  loan_not_paid: "Makukuha ang certificate kapag bayad na nang buo ang loan na ito.",
-  deposit_not_held: "Makukuha lang ang certificate habang may pondo ang deposit.",
+  loan_not_paid: "Makukuha ang sertipiko kapag bayad na nang buo ang loan na ito.",
+  deposit_not_held: "Makukuha lang ang sertipiko habang may pondo ang deposito.",
 
   deletion_loan_balance:
     "May {{amount, money}} pang babayaran sa mga loan mo. Bayaran muna ito bago burahin ang account.",
@@ -94,7 +95,7 @@ export const refusals: Translation<typeof english> = {
   deletion_deposit_balance:
     "May {{amount, money}} ka pa sa time deposit. I-withdraw muna ito bago burahin ang account.",
   deletion_money_owed:
-    "May {{amount, money}} kaming isasauli sa iyo. Hilingin muna ito sa Home bago burahin ang account.",
+    "May {{amount, money}} kaming ibabalik sa iyo. Hilingin muna ito sa Home bago burahin ang account.",
   deletion_payment_pending:
     "May bayad na pinoproseso pa. Hintayin ang resulta o kanselahin ito, saka subukan ulit.",
   deletion_payout_pending: "May payout pang papunta sa iyo. Subukan ulit kapag dumating na ito.",

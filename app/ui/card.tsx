@@ -6,7 +6,7 @@ import { RADIUS, SPACE } from "./tokens.ts";
 import { Touchable } from "./touchable.tsx";
 
 interface CardProps {
-  background?: "surface" | "sunken" | "actionTint" | "rewardTint";
+  background?: "surface" | "sunken" | "rewardTint";
   /** Makes the whole card one button, which must then contain no other control. */
   onPress?: () => void;
   children: ReactNode;

@@ -14,12 +14,12 @@ interface ChipProps {
 }
 
 export function Chip({ label, tone, icon }: ChipProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isStacked } = useTheme();
   const { foreground, background } = TONES[tone];
   // The outer row keeps the chip as narrow as its text in a parent of either direction.
   return (
     <Inline style={styles.row}>
-      <Inline gap="xs" style={[styles.chip, { backgroundColor: colors[background] }]}>
+      <Inline gap={isStacked ? "sm" : "xs"} style={[styles.chip, { backgroundColor: colors[background] }]}>
         {icon && <Icon icon={icon} color={foreground} size={16} />}
         <Text variant="label" color={foreground}>
           {label}

@@ -3,8 +3,12 @@ import { StyleSheet } from "react-native";
 import type { Illustration } from "./illustrations/canvas.tsx";
 import { Stack } from "./layout.tsx";
 import { Heading, Text } from "./text.tsx";
+import { useTheme } from "./theme.tsx";
 import { SPACE } from "./tokens.ts";
 import { useAnnouncement } from "./use-announcement.ts";
+
+/** Leaves more of the screen to large text. */
+const COMPACT_ILLUSTRATION_HEIGHT = 84;
 
 interface EmptyStateProps {
   illustration: Illustration;
@@ -17,10 +21,11 @@ interface EmptyStateProps {
 
 /** A centred illustration and message: an empty list, a result, or a reason why the customer cannot continue. */
 export function EmptyState({ illustration: Picture, title, message, children }: EmptyStateProps): ReactNode {
+  const { isUnpinned } = useTheme();
   useAnnouncement(title);
   return (
     <Stack gap="lg" style={styles.container}>
-      <Picture />
+      <Picture height={isUnpinned ? COMPACT_ILLUSTRATION_HEIGHT : undefined} />
       <Stack gap="sm">
         {title !== undefined && (
           <Heading variant="title" align="center">

@@ -10,7 +10,7 @@ interface ProgressProps {
   max: number;
   /** The same progress in words: "4 of 12 paid". */
   label: string;
-  color?: "action" | "reward";
+  color?: "action" | "positive";
 }
 
 export function Progress({ value, max, label, color = "action" }: ProgressProps): ReactNode {
@@ -26,7 +26,7 @@ export function Progress({ value, max, label, color = "action" }: ProgressProps)
       aria-valuemax={100}
       aria-valuenow={percent}
     >
-      <View style={[styles.track, { backgroundColor: colors.sunken, borderColor: colors.outline }]}>
+      <View style={[styles.track, { backgroundColor: colors.hairline }]}>
         <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[color] }]} />
       </View>
       <Caption>{label}</Caption>
@@ -35,6 +35,6 @@ export function Progress({ value, max, label, color = "action" }: ProgressProps)
 }
 
 const styles = StyleSheet.create({
-  track: { height: 8, borderRadius: RADIUS.full, borderWidth: StyleSheet.hairlineWidth, overflow: "hidden" },
+  track: { height: 8, borderRadius: RADIUS.full, overflow: "hidden" },
   bar: { height: "100%", borderRadius: RADIUS.full },
 });

@@ -56,6 +56,10 @@ describe.each([
     },
   );
 
+  test.each(["action", "positive"])("a progress bar in %s has a contrast of 3 with its track", (bar) => {
+    expect(computeContrast(colors[bar], colors.hairline)).toBeGreaterThanOrEqual(3);
+  });
+
   test.each(BACKGROUNDS)("a control's outline on %s has a contrast of 3", (background) => {
     expect(computeContrast(colors.outline, colors[background])).toBeGreaterThanOrEqual(3);
   });

@@ -155,3 +155,13 @@ test("a certificate that failed to download says so, and downloads on the next t
 
   expect(pdf.fileName).toBe("time-deposit-certificate-2027-01-15.pdf");
 });
+
+test("an unfinished deposit form is marked as a draft in Products", async ({ app, world }) => {
+  await showDeposit(app, await createVerifiedCustomer(world));
+  await app.fillField("How much will you save?", "10,000");
+
+  await app.tapButton("Back");
+  await app.openTab("Products");
+
+  await expect(app.getText("Draft")).toBeVisible();
+});

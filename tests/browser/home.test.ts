@@ -53,8 +53,8 @@ test("Coming up totals the dues of all products by payday", async ({ app, page, 
 
   await app.tapCard("Coming up");
 
-  await expect(app.getText(/^Total by Feb 15₱2,120.00$/)).toBeVisible();
-  await expect(app.getText(/^Total by Feb 28₱2,620.00$/)).toBeVisible();
+  await expect(app.getText(/^Total by Feb\s15₱2,120.00$/)).toBeVisible();
+  await expect(app.getText(/^Total by Feb\s28₱2,620.00$/)).toBeVisible();
   await expect(app.getText("₱4,740.00")).toBeVisible();
   await expect(page.getByRole("button").filter({ hasText: "₱" })).toHaveText([
     /^Product loan.*₱2,120.00$/,

@@ -24,7 +24,7 @@ test("a penalty opens its arithmetic, on what was unpaid", async ({ app, page, w
 
   await app.tapCard("Penalty");
 
-  await expect(page.getByRole("dialog")).toContainText(/Unpaid on Feb 16₱1,120\.00.*×\s5%.*₱56\.00/);
+  await expect(page.getByRole("dialog")).toContainText(/Unpaid on Feb\s16₱1,120\.00.*×\s5%.*₱56\.00/);
 });
 
 test("the payoff opens its arithmetic, with the days of the running month", async ({ app, page, world }) => {
@@ -36,7 +36,7 @@ test("the payoff opens its arithmetic, with the days of the running month", asyn
   await world.setClock("2027-04-05");
   await openLoan(app, customer);
 
-  await app.tapCard("To finish today");
+  await app.tapCard("Payoff today");
 
   await expect(page.getByRole("dialog")).toContainText(
     /₱12,000\.00.*₱373\.35.*₱137\.51 × 21 of 31 days.*₱93\.15.*₱4,240\.00.*₱8,226\.50/,
@@ -74,4 +74,14 @@ test("a paid loan's certificate stays reachable from Products", async ({ app, pa
   const { text } = await readSharedPdf(page, () => app.tapCard("Certificate of full payment"));
 
   expect(text).toMatch(/certificate of full payment/i);
+});
+
+test("a late installment is not called the next one", async ({ app, world }) => {
+  const { customer } = await createBorrower(world);
+  await world.setClock("2027-02-16");
+
+  await openLoan(app, customer);
+
+  await expect(app.getText("Pay ₱2,226.00")).toBeVisible();
+  await expect(app.getText("Next installment")).toBeHidden();
 });

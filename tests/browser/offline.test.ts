@@ -9,7 +9,7 @@ import { createBorrower } from "../support/loans.ts";
 import { test } from "./support/fixtures.ts";
 import { signInThroughScreens, signOut } from "./support/sign-in.ts";
 
-const OFFLINE_STRIP = /^Offline · last updated 10:0\d AM$/;
+const OFFLINE_STRIP = /^Offline · last updated 10:0\d\sAM$/;
 
 /** Visits Home alone, as a customer with a loan of ₱12,720.00. */
 async function cacheBorrower(app, world) {
@@ -38,7 +38,7 @@ test("the cache is still shown a year later, with its date", async ({ app, page,
 
   await app.open();
 
-  await expect(app.getText(/^Offline · last updated Jan 15, 2027, 10:0\d AM$/)).toBeVisible();
+  await expect(app.getText(/^Offline · last updated Jan\s15, 2027, 10:0\d\sAM$/)).toBeVisible();
   await expect(app.getCard("Product loan")).toContainText("₱12,720.00");
 });
 

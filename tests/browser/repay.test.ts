@@ -56,7 +56,7 @@ test("the receipt shows what the preview of a typed amount promised", async ({ a
     /^Late penalty₱212.00$/,
     /^Interest₱370.88$/,
     /^Amount borrowed₱1,917.12$/,
-    /^Next payment.*Mar 15₱1,952.00$/,
+    /^Next payment.*Mar\s15₱1,952.00$/,
   ];
   await app.openAs(customer);
   await app.tapButton("Pay");
@@ -128,8 +128,8 @@ test("each amount for the credit line shows the interest that it would cost", as
 
   // The minimum leaves ₱9,400.00 of the statement, which bears 2.5% for the 30 days from September 16.
   await expect(page.getByRole("radio")).toHaveText([
-    /^Minimum due₱500.00.*₱235.00 .*by Oct 15$/,
-    /^Full statement₱9,900.00No interest through Oct 15$/,
+    /^Minimum due₱500.00.*₱235.00 .*by Oct\s15$/,
+    /^Full statement₱9,900.00No interest through Oct\s15$/,
     /^Pay off today₱10,890.00/,
     "Other amount",
   ]);

@@ -4,7 +4,7 @@ import { cacheUser } from "../../api/use-me.ts";
 import { useDevice, useSession } from "../../runtime/contexts.ts";
 
 /** `unknown` means that the block remains and the phone gave no position. */
-export type LocationOutcome = "inPhilippines" | "abroad" | "unknown";
+type LocationOutcome = "inPhilippines" | "abroad" | "unknown";
 
 export function useCheckLocation(): UseMutationResult<LocationOutcome, Error, void> {
   const { getCoarseLocation } = useDevice();

@@ -25,7 +25,7 @@ export const account = {
     heldProducts: "A product you already have names its own issuer on its page.",
   },
   contact: {
-    title: "Whom to contact",
+    title: "Who to contact",
     message:
       "For a question or a complaint, contact the issuer of your product. If it's about a payment, have its reference number ready.",
     warning: "We will never ask for your sign-in code, or for a fee to release a loan or a prize.",
@@ -74,7 +74,7 @@ export const account = {
     action: "Sign out other phones",
     title: "Lost or lent a phone?",
     message:
-      "Sign out everywhere else at once. Any unused credit code stops working too. You stay signed in here.",
+      "Sign out everywhere else at once. Any unused payment code stops working too. You stay signed in here.",
     doneTitle: "Only this phone is signed in",
     doneMessage:
       "If you lost your SIM too, ask your network to block it now. Whoever has it can get a sign-in code.",
@@ -82,7 +82,7 @@ export const account = {
   location: {
     title: "Your location",
     blocked:
-      "Your last sign-ins were from outside the Philippines, so new applications, deposits and credit codes are paused. You can still view and repay.",
+      "Your last sign-ins were from outside the Philippines, so new applications, deposits and payment codes are paused. You can still view and repay.",
     checkAgain: "Check my location again",
     checking: {
       title: "Checking your location",

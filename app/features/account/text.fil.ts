@@ -79,7 +79,7 @@ export const account: Translation<typeof english> = {
     action: "I-sign out ang ibang phone",
     title: "Nawala o naipahiram ang phone?",
     message:
-      "I-sign out agad ang lahat ng iba pang phone. Hindi na rin gagana ang credit code na hindi pa nagagamit. Naka-sign in ka pa rin dito.",
+      "I-sign out agad ang lahat ng iba pang phone. Hindi na rin gagana ang payment code na hindi pa nagagamit. Naka-sign in ka pa rin dito.",
     doneTitle: "Ito na lang ang naka-sign in",
     doneMessage:
       "Kung nawala rin ang SIM mo, ipa-block agad ito sa network mo. Makakakuha ng sign-in code ang sinumang may hawak nito.",
@@ -87,7 +87,7 @@ export const account: Translation<typeof english> = {
   location: {
     title: "Lokasyon mo",
     blocked:
-      "Mula sa labas ng Pilipinas ang mga huling sign-in mo, kaya naka-pause ang bagong application, deposit at credit code. Puwede ka pa ring tumingin at magbayad.",
+      "Mula sa labas ng Pilipinas ang mga huling sign-in mo, kaya naka-pause ang bagong application, deposito at payment code. Puwede ka pa ring tumingin at magbayad.",
     checkAgain: "I-check ulit ang lokasyon ko",
     checking: {
       title: "Tinitingnan ang lokasyon mo",
@@ -120,7 +120,7 @@ export const account: Translation<typeof english> = {
       "Masa-sign out ka sa lahat ng phone. Makakansela ang mga bukas na application at code, isasara ang credit line, at hindi na mananalo ang mga raffle entry mo. Magagamit ang numero mo sa bagong account.",
     conditionsTitle: "Bago magbura",
     conditions:
-      "Bayaran ang natitirang utang, kunin ang mga deposit at perang dapat ibalik sa iyo, at hintaying matapos ang mga pinoprosesong bayad. I-save ang mga dokumentong gusto mong itabi.",
+      "Bayaran ang natitirang utang, kunin ang mga deposito at perang dapat ibalik sa iyo, at hintaying matapos ang mga pinoprosesong bayad. I-save ang mga dokumentong gusto mong itabi.",
     action: "Burahin ang account ko",
     confirmTitle: "Buburahin ang account mo?",
     confirmMessage: "Hindi na ito mababawi. Hindi mo na makikita ang history at mga dokumento mo.",

@@ -10,9 +10,9 @@ import {
   SearchIllustration,
 } from "../../ui/illustrations/states.tsx";
 import { Stack } from "../../ui/layout.tsx";
-import { Notice } from "../../ui/notice.tsx";
 import { ScreenBody } from "../../ui/screen-body.tsx";
 import { Timeline } from "../../ui/timeline.tsx";
+import { ReviewerNote } from "../kyc/reviewer-note.tsx";
 import { listTimelineSteps } from "./timeline-steps.ts";
 import { useApplyAgain } from "./use-apply-again.ts";
 
@@ -40,9 +40,7 @@ export function EndedApplication({ application, status }: EndedApplicationProps)
           title={t(`applications.${status}.title`)}
           message={t(`applications.${status}.message`)}
         />
-        {application.reviewNote !== null && (
-          <Notice title={t("products.reviewNote")} message={application.reviewNote} />
-        )}
+        <ReviewerNote note={application.reviewNote} />
         <Card>
           <Timeline steps={listTimelineSteps(t, { ...application, status })} />
         </Card>

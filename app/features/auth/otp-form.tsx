@@ -7,6 +7,7 @@ import { StyleSheet } from "react-native";
 import { findRefusal, isTransientError } from "../../api/errors.ts";
 import type { Coordinates } from "../../device.ts";
 import { describeError } from "../../i18n/describe-refusal.ts";
+import { preventLineBreaks } from "../../i18n/formatters.ts";
 import { Button } from "../../ui/button.tsx";
 import { Field } from "../../ui/form/field.tsx";
 import { Stack } from "../../ui/layout.tsx";
@@ -15,8 +16,6 @@ import { Heading, Text } from "../../ui/text.tsx";
 import { type SentOtp, useVerifyOtp } from "./queries.ts";
 import { ResendOtp } from "./resend-otp.tsx";
 import { SignInError } from "./sign-in-error.tsx";
-
-const NO_BREAK_SPACE = "\u00a0";
 
 interface OtpFormProps {
   sentOtp: SentOtp;
@@ -53,7 +52,7 @@ export function OtpForm({ sentOtp, location, onLocked }: OtpFormProps): ReactNod
       <Stack gap="xs">
         <Heading variant="title">{t("auth.otp.title")}</Heading>
         <Text color="textMuted">
-          {t("auth.otp.sentTo", { phone: formatPhone(phone).replaceAll(" ", NO_BREAK_SPACE) })}
+          {t("auth.otp.sentTo", { phone: preventLineBreaks(formatPhone(phone)) })}
         </Text>
       </Stack>
       <Stack>

@@ -20,7 +20,7 @@ export function CashbackCard({ line }: { line: CreditLine }): ReactNode {
         <Chip tone="reward" icon={Coins} label={t("creditLine.cashbackMonth.rate", { rate })} />
       </Split>
       <Progress
-        color="reward"
+        color="positive"
         value={earned}
         max={MONTHLY_CASHBACK_CAP}
         label={t("creditLine.cashbackMonth.progress", { earned, cap: MONTHLY_CASHBACK_CAP })}

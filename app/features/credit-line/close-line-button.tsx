@@ -31,7 +31,7 @@ export function CloseLineButton({ line: { id, status, payoff } }: { line: Credit
           isOpen={isSheetOpen}
           title={t("creditLine.close.payFirst")}
           message={t("refusals.line_has_balance", { payoff })}
-          confirmLabel={t("creditLine.payoff")}
+          confirmLabel={t("repayments.line.payoff")}
           onConfirm={openPayoff}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -46,7 +46,7 @@ function CodeState({ creditCode }: { creditCode: CreditCode }): ReactNode {
     <ScreenBody>
       <Stack>
         <Card>
-          <Heading align="center">{t("creditLine.code.showCashier")}</Heading>
+          <Heading align="center">{t("applications.code.title")}</Heading>
           <Code code={code} expiresAt={expiresAt} />
           <Divider />
           <Row label={t("creditLine.code.paysUpTo")} value={amount} />

@@ -102,7 +102,7 @@ function ClosedHero(): ReactNode {
       <Heading>{t("creditLine.line.closedTitle")}</Heading>
       <Caption>{t("creditLine.line.closedMessage")}</Caption>
       <Button
-        label={t("creditLine.line.applyAgain")}
+        label={t("applications.applyAgain")}
         onPress={() => navigation.navigate("Offer", { product: "credit" })}
       />
     </Card>

@@ -21,7 +21,7 @@ export function LineLinks({ params, canBuy }: { params: LineParams; canBuy: bool
       {canBuy && (
         <ListRow
           icon={Store}
-          title={t("creditLine.line.findStore")}
+          title={t("products.stores.find.credit")}
           onPress={() => navigation.navigate("PartnerStores", { accepts: "credit" })}
         />
       )}

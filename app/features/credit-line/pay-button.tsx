@@ -14,7 +14,7 @@ export function PayButton({ creditLineId, variant }: PayButtonProps): ReactNode 
   return (
     <Button
       variant={variant}
-      label={t("creditLine.pay")}
+      label={t("repayments.pay")}
       requiresConnection
       onPress={() => navigation.navigate("Repay", { product: "credit", accountId: creditLineId })}
     />

@@ -6,7 +6,6 @@ export const creditLine = {
   interestCharged: "Interest charged",
   interestFreeUntil: "Interest-free until",
   minimumDue: "Minimum due",
-  pay: "Pay",
   payoff: "Pay off today",
   period: "{{firstDay, day}} to {{lastDay, day}}",
   purchases: "Purchases",
@@ -22,10 +21,8 @@ export const creditLine = {
     closedWithBalance: "This line is closed, but a payment on it was reversed, so this amount is owed again.",
     closedTitle: "This credit line is closed",
     closedMessage: "You owe nothing on it. You can apply for a new one at any time.",
-    applyAgain: "Apply again",
     rateChange:
       "On {{day, day}}, your monthly interest changes from {{oldRate, percent}} to {{newRate, percent}}.",
-    findStore: "Find a partner store",
     noPurchases: "What you buy with credit will appear here.",
   },
   bill: {
@@ -55,7 +52,6 @@ export const creditLine = {
     title: "Payment code",
     unlockPrompt: "Unlock to show your payment code",
     unlockRefused: "Unlock your phone to see a code. It keeps others from using your credit.",
-    showCashier: "Show this to the cashier",
     paysUpTo: "Pays up to",
     timeLeft: "Time left",
     warning: "It works once. Never send it by text or chat.",

@@ -9,7 +9,6 @@ export const creditLine: Translation<typeof english> = {
   interestCharged: "Siningil na interes",
   interestFreeUntil: "Walang interes hanggang",
   minimumDue: "Minimum na bayad",
-  pay: "Magbayad",
   payoff: "Buong bayad ngayon",
   period: "{{firstDay, day}} hanggang {{lastDay, day}}",
   purchases: "Mga binili",
@@ -19,17 +18,15 @@ export const creditLine: Translation<typeof english> = {
     used: "Nagamit na credit",
     overdueMinimum: "Overdue na minimum",
     frozenOverdue:
-      "Hindi muna makakabili dahil may minimum na hindi nabayaran. Magbayad ng kahit {{amount, money}} at kusa itong magagamit ulit. Walang late fee.",
+      "Hindi muna makakabili dahil may minimum na hindi nabayaran. Magbayad ng hindi bababa sa {{amount, money}} at kusa itong magagamit ulit. Walang late fee.",
     frozenByIssuer:
       "Itinigil muna ng {{name}} ang mga bagong pagbili. Puwede pa ring magbayad. Para malaman kung bakit, kontakin ang {{complaintsContact}}.",
     closedWithBalance:
       "Sarado na ang line na ito, pero may bayad na binawi kaya kailangang bayaran ulit ang halagang ito.",
     closedTitle: "Sarado na ang credit line na ito",
     closedMessage: "Wala ka nang utang dito. Puwede kang mag-apply ulit kahit kailan.",
-    applyAgain: "Mag-apply ulit",
     rateChange:
       "Simula {{day, day}}, magiging {{newRate, percent}} ang buwanang interes mo mula sa {{oldRate, percent}}.",
-    findStore: "Maghanap ng partner store",
     noPurchases: "Dito lalabas ang mga binili mo gamit ang credit.",
   },
   bill: {
@@ -56,10 +53,9 @@ export const creditLine: Translation<typeof english> = {
     openLine: "Buksan ang credit line",
   },
   code: {
-    title: "Code pambayad",
+    title: "Payment code",
     unlockPrompt: "I-unlock para makita ang code mo",
     unlockRefused: "I-unlock ang phone para makita ang code. Para hindi magamit ng iba ang credit mo.",
-    showCashier: "Ipakita ito sa cashier",
     paysUpTo: "Pambayad hanggang",
     timeLeft: "Natitirang oras",
     warning: "Isang beses lang ito magagamit. Huwag itong ipadala sa text o chat.",
@@ -99,7 +95,7 @@ export const creditLine: Translation<typeof english> = {
     paidInFull: "Wala ka nang babayaran sa statement na ito.",
     carriedOver: "Inilipat sa susunod mong statement ang natitirang {{unpaid, money}}.",
     overdue: "May {{unpaidMinimum, money}} pang hindi bayad sa minimum. Due ito noong {{dueDate, day}}.",
-    open: "Magbayad ng kahit {{unpaidMinimum, money}} hanggang {{dueDate, day}}. Kung {{unpaid, money}} ang ibabayad mo, walang interes ang mga bagong binili rito.",
+    open: "Magbayad ng hindi bababa sa {{unpaidMinimum, money}} hanggang {{dueDate, day}}. Kung {{unpaid, money}} ang ibabayad mo, walang interes ang mga bagong binili rito.",
     openMinimumPaid:
       "Bayad mo na ang minimum. Bayaran ang natitirang {{unpaid, money}} hanggang {{dueDate, day}} para walang interes ang mga bagong binili rito.",
     paidSoFar: "Nabayaran na",

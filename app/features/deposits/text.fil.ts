@@ -31,7 +31,7 @@ export const deposits: Translation<typeof english> = {
     title: "Mga kondisyon at issuer",
     maturity: "Sa maturity",
     maturityDetail:
-      "Tapos na ang termino at hihinto na ang kita. I-withdraw ito sa bangko o e-wallet mo kahit kailan.",
+      "Tapos na ang term at hihinto na ang kita. I-withdraw ito sa bangko o e-wallet mo kahit kailan.",
     early: "Kung kailangan mo nang mas maaga",
     earlyDetail: "Buo mong makukuha ang deposito mo, pero {{rate, percent}} kada taon ang magiging interes.",
   },
@@ -64,7 +64,7 @@ export const deposits: Translation<typeof english> = {
     elapsed: "Tapos na ang {{elapsedDays}} sa {{dayCount, linked}} araw",
   },
   matured: {
-    title: "Tapos na ang termino",
+    title: "Tapos na ang term",
     message:
       "Kumita ka ng {{netInterest, money}}, bawas na ang buwis. Huminto ang kita nito noong {{maturesAt, day}}.",
   },
@@ -72,7 +72,7 @@ export const deposits: Translation<typeof english> = {
     title: "Mag-withdraw nang maaga",
     forgone: "Interes na mawawala sa iyo",
     reason:
-      "Buo mong makukuha ang {{principal, money}} mo. Kikita ito ng {{earlyRate, percent}} kada taon para sa mga araw na lumipas, sa halip na {{annualRate, percent}} sa buong termino.",
+      "Buo mong makukuha ang {{principal, money}} mo. Kikita ito ng {{earlyRate, percent}} kada taon para sa mga araw na lumipas, sa halip na {{annualRate, percent}} sa buong term.",
     today: "Kung ngayon",
     atMaturity: "Sa {{day, day}}",
     keep: "Ituloy ang pag-iipon",

@@ -65,18 +65,12 @@ function AccountProgress({ card }: { card: CardFacts }): ReactNode {
   const today = useToday();
   if (card.product === "credit") {
     const { available, limit } = card;
-    return (
-      <Progress value={available} max={limit} label={t("home.accounts.available", { available, limit })} />
-    );
+    return <Progress value={available} max={limit} label={t("creditLine.available", { available, limit })} />;
   }
   if (card.product !== "deposit") {
     const { paidCount, termMonths } = card;
     return (
-      <Progress
-        value={paidCount}
-        max={termMonths}
-        label={t("home.accounts.paid", { paidCount, termMonths })}
-      />
+      <Progress value={paidCount} max={termMonths} label={t("loans.progress", { paidCount, termMonths })} />
     );
   }
   const { openedAt, maturesAt, netInterest, status } = card;

@@ -81,7 +81,7 @@ function DueRow({ due: { accountId, product, storeName, amount } }: { due: Accou
     <ListRow
       icon={PRODUCT_ICONS[product]}
       title={t(`common.product.${product}`)}
-      subtitle={storeName ?? t("home.minimumDue")}
+      subtitle={storeName ?? t("creditLine.minimumDue")}
       trailing={<Money amount={amount} />}
       onPress={() => navigation.navigate(ACCOUNT_ROUTES[product], { id: accountId })}
     />

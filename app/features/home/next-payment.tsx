@@ -62,7 +62,7 @@ function PaymentHero({ accountId, card, due, pendingRepayment }: PaymentHeroProp
   const { isStacked } = useTheme();
   const { product } = card;
   const labelParts: string[] = [t(`common.product.${product}`)];
-  if (card.product === "credit") labelParts.push(t("home.minimumDue"));
+  if (card.product === "credit") labelParts.push(t("creditLine.minimumDue"));
   // At large text, a store's name would push Pay off the screen.
   else if (!isStacked) labelParts.push(card.storeName);
   return (

@@ -21,7 +21,7 @@ export function RaffleBanner({ raffle }: { raffle: NonNullable<Home["raffle"]> }
       <Inline gap="md">
         {!isStacked && <IconBadge icon={Ticket} tone="reward" />}
         <Fill>
-          <Text variant="strong">{`${t("home.raffle.title")} · ${t("home.raffle.entries", { count: raffle.entryCount })}`}</Text>
+          <Text variant="strong">{`${t("home.raffle.title")} · ${t("raffle.entryCount", { count: raffle.entryCount })}`}</Text>
           <Caption>{t("home.raffle.prize", { topPrize: raffle.topPrize, drawDay })}</Caption>
         </Fill>
         <Icon icon={ChevronRight} color="textMuted" size={20} />

@@ -1,7 +1,6 @@
 export const home = {
   notifications: "Notifications",
   unreadNotifications: "Notifications, {{count}} unread",
-  minimumDue: "Minimum due",
   includesPenalty: "Includes a {{penalty, money}} late penalty",
   kyc: {
     none: {
@@ -23,8 +22,8 @@ export const home = {
     title: "Money owed to you",
     cause: {
       overpayment: "You paid more than was left",
-      refund: "The store refunded what you had paid for",
-      extra_deposit_money: "You sent more than it needed",
+      refund: "The store refunded something you had paid for",
+      extra_deposit_money: "You sent more than the deposit needed",
       reversed_payment: "Already sent to you, from a payment later reversed",
     },
     request: "Get my money",
@@ -46,8 +45,6 @@ export const home = {
     used: "used",
     saved: "saved",
     toFund: "to fund",
-    paid: "{{paidCount}} of {{termMonths}} paid",
-    available: "{{available, money}} available of {{limit, limit}}",
     earns: "Earns {{netInterest, money}} by {{maturesAt, day}}",
     earned: "Earned {{netInterest, money}}. Ready to withdraw.",
   },
@@ -61,8 +58,6 @@ export const home = {
   },
   raffle: {
     title: "Raffle",
-    entries_one: "{{count}} entry",
-    entries_other: "{{count}} entries",
     prize: "{{topPrize}}, drawn on {{drawDay, day}}",
   },
   comingUp: {

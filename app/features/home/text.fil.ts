@@ -4,7 +4,6 @@ import type { home as english } from "./text.en.ts";
 export const home: Translation<typeof english> = {
   notifications: "Mga abiso",
   unreadNotifications: "Mga abiso, {{count}} ang hindi pa nababasa",
-  minimumDue: "Minimum na bayad",
   includesPenalty: "Kasama ang {{penalty, money}} na penalty",
   kyc: {
     none: {
@@ -32,14 +31,14 @@ export const home: Translation<typeof english> = {
       reversed_payment: "Naipadala na sa iyo, mula sa bayad na binawi",
     },
     request: "Kunin ang pera ko",
-    payoutPending: "Makukuha mo ito kapag tapos na ang nauna mong request.",
+    payoutPending: "Makukuha mo ito kapag tapos na ang nauna mong hiling.",
   },
   inProgress: {
     title: "Pinoproseso",
     submitted: "Sinusuri namin ang application mo.",
     approved: "Aprubado. Ipakita ang code sa tindahan hanggang {{expiresAt, instant}}.",
     expired: "Expired na ang code mo.",
-    payment: "Bayad na {{amount, money}}",
+    payment: "{{amount, money}} na bayad",
     paymentHint: "Kinukumpirma pa namin. Hindi mo kailangang magbayad ulit.",
     payout: "Hiniling ang {{amount, money}}",
     payoutHint: "Ipapadala namin sa {{institution}}.",
@@ -50,8 +49,6 @@ export const home: Translation<typeof english> = {
     used: "nagamit",
     saved: "naipon",
     toFund: "popondohan",
-    paid: "{{paidCount}} sa {{termMonths}} ang bayad na",
-    available: "{{available, money}} ang magagamit sa {{limit, limit}}",
     earns: "Kikita ng {{netInterest, money}} pagdating ng {{maturesAt, day}}",
     earned: "Kumita ng {{netInterest, money}}. Puwede nang i-withdraw.",
   },
@@ -65,8 +62,7 @@ export const home: Translation<typeof english> = {
   },
   raffle: {
     title: "Raffle",
-    entries: "{{count, linked}} entry",
-    prize: "{{topPrize}}, bubunutin sa {{drawDay, day}}",
+    prize: "{{topPrize}}, draw sa {{drawDay, day}}",
   },
   comingUp: {
     title: "Mga babayaran",

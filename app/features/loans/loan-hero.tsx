@@ -1,7 +1,6 @@
 import type { Loan } from "@lending/core/api/loans.ts";
 import type { Day } from "@lending/core/day.ts";
 import type { LoanPosition } from "@lending/core/loan/position.ts";
-import { getLoanRepayOptions } from "@lending/core/loan/repay-options.ts";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,6 +14,7 @@ import { Progress } from "../../ui/progress.tsx";
 import { Row } from "../../ui/row.tsx";
 import { StatusChip } from "../../ui/status-chip.tsx";
 import { Caption, Text } from "../../ui/text.tsx";
+import { listLoanOptions } from "../repayments/loan-options.ts";
 
 interface LoanHeroProps {
   loan: Loan;
@@ -25,15 +25,14 @@ export function OpenLoanHero({ loan, position }: LoanHeroProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [nextDue] = position.dues;
-  // Paying through the last late installment brings the loan up to date.
-  const installmentId = position.installments.findLast(({ status }) => status === "late")?.id;
-  const repayOptions = getLoanRepayOptions(position, installmentId);
+  const isLate = position.installments.some(({ status }) => status === "late");
+  const loanOptions = listLoanOptions(position);
   return (
     <HeroCard>
       <Outstanding position={position} />
       {nextDue && (
         <Inline accessible gap="xs" style={styles.nextDue}>
-          <Caption>{t("loans.nextInstallment")}</Caption>
+          {!isLate && <Caption>{t("loans.nextInstallment")}</Caption>}
           <DueDate day={nextDue.dueDate} />
         </Inline>
       )}
@@ -41,13 +40,11 @@ export function OpenLoanHero({ loan, position }: LoanHeroProps): ReactNode {
         <Row label={t("loans.includedPenalty")} value={position.unpaidPenalty} />
       )}
       <PaidProgress loan={loan} position={position} />
-      {repayOptions && (
+      {loanOptions && (
         <Button
           requiresConnection
-          label={t("loans.payAmount", { amount: repayOptions.installment.amount })}
-          onPress={() =>
-            navigation.navigate("Repay", { product: loan.type, accountId: loan.id, installmentId })
-          }
+          label={t("repayments.payAmount", { amount: loanOptions.proposedAmount })}
+          onPress={() => navigation.navigate("Repay", { product: loan.type, accountId: loan.id })}
         />
       )}
     </HeroCard>

@@ -3,7 +3,6 @@ export const loans = {
   outstanding: "Outstanding balance",
   progress: "{{paidCount}} of {{termMonths}} paid",
   nextInstallment: "Next installment",
-  payAmount: "Pay {{amount, money}}",
   penalty: "Penalty",
   includedPenalty: "Penalty included",
   paidOff: "Fully paid on {{closedOn, day}}. You paid {{totalPaid, money}} on this loan. Well done!",
@@ -19,7 +18,7 @@ export const loans = {
     afterPayments: "All that you paid on this loan is yours again. If you haven't yet, request it from Home.",
   },
   payoff: {
-    amount: "To finish today",
+    amount: "Payoff today",
     saving: "You save {{amount, money}} in interest",
     noFee: "There's no fee for finishing early.",
     action: "Pay off today",

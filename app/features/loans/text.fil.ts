@@ -6,7 +6,6 @@ export const loans: Translation<typeof english> = {
   outstanding: "Natitirang balanse",
   progress: "{{paidCount}} sa {{termMonths}} ang bayad na",
   nextInstallment: "Susunod na hulog",
-  payAmount: "Magbayad ng {{amount, money}}",
   penalty: "Penalty",
   includedPenalty: "Kasamang penalty",
   paidOff:
@@ -15,7 +14,7 @@ export const loans: Translation<typeof english> = {
     "Nakatipid ka ng {{amount, money}} sa interes dahil maaga kang nagbayad, kaya nabawasan ang mga huling hulog.",
   writtenOff:
     "Ang na-write off ay loan na itinala ng nagpautang na hindi nabayaran. Utang mo pa rin ang balanse, pero wala nang bagong penalty. Puwede mo itong bayaran nang paunti-unti.",
-  certificate: "Certificate ng buong bayad",
+  certificate: "Sertipiko ng buong pagbabayad",
   disclosure: "Disclosure statement",
   refund: {
     summary: "Ni-refund ng tindahan ang binili mo noong {{closedOn, day}}, kaya kanselado na ang loan.",
@@ -24,7 +23,7 @@ export const loans: Translation<typeof english> = {
       "Sa iyo ulit ang lahat ng ibinayad mo sa loan na ito. Kung hindi mo pa nakukuha, hilingin ito sa Home.",
   },
   payoff: {
-    amount: "Para matapos ngayon",
+    amount: "Buong bayad ngayon",
     saving: "Makakatipid ka ng {{amount, money}} sa interes",
     noFee: "Walang singil kung tatapusin nang maaga.",
     action: "Bayaran nang buo ngayon",

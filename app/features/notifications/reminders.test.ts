@@ -55,7 +55,7 @@ test("reminders of dues that share a day or a target have distinct ids", () => {
 });
 
 test("a reminder names the product and the day, but no amount", () => {
-  const body = "Product loan, due Feb 15. Tap to see it or pay.";
+  const body = "Product loan, due Feb\u00a015. Tap to see it or pay.";
   expect(planReminders(i18n.t, [DUE], SERVER_TIME)).toMatchObject([
     { title: "Payment due in 3 days", body },
     { title: "Payment due today", body },

@@ -74,7 +74,7 @@ export const notifications: Translation<typeof english> = {
     raffle_entry: { title: "Mga raffle entry", hint: "Tuwing may makukuha ka" },
     account_update: {
       title: "Update sa account",
-      hint: "Sign-in, verification, deposit, payout, refund at premyo",
+      hint: "Sign-in, verification, deposito, payout, refund at premyo",
     },
   },
 };

@@ -11,7 +11,7 @@ export const payouts: Translation<typeof english> = {
   requestedAt: "Hiniling",
   sentAt: "Ipinadala",
   note: "Dahilan",
-  requestAgain: "Mag-request ulit",
+  requestAgain: "Humiling ulit",
   viewActivity: "Tingnan ang Aktibidad",
   form: {
     title: "Saan namin ipapadala?",
@@ -26,13 +26,13 @@ export const payouts: Translation<typeof english> = {
   review: {
     title: "Tama ba ang lahat?",
     warning: "Tingnan ang bawat numero. Mahirap bawiin ang perang napunta sa maling account.",
-    confirm: "I-request ang payout",
+    confirm: "Hilingin ang payout",
     unlockPrompt: "Kumpirmahing ikaw ito para sa payout",
-    unlockRefused: "Walang na-request. Gamitin ang fingerprint, mukha o PIN mo para magpatuloy.",
+    unlockRefused: "Wala pang nahiling. Gamitin ang fingerprint, mukha o PIN mo para magpatuloy.",
   },
   requested: {
-    title: "Na-request na ang payout",
-    message: "Wala ka nang kailangang gawin. Aabisuhan ka namin kapag naipadala na.",
+    title: "Hiniling na ang payout",
+    message: "Aabisuhan ka namin kapag naipadala na.",
   },
   paid: {
     title: "Naipadala na ang pera",

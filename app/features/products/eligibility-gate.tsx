@@ -7,8 +7,8 @@ import { EmptyState } from "../../ui/empty-state.tsx";
 import type { Illustration } from "../../ui/illustrations/canvas.tsx";
 import { IdentityIllustration, LocationIllustration } from "../../ui/illustrations/onboarding.tsx";
 import { PendingIllustration } from "../../ui/illustrations/states.tsx";
-import { Notice } from "../../ui/notice.tsx";
 import { ScreenBody } from "../../ui/screen-body.tsx";
+import { ReviewerNote } from "../kyc/reviewer-note.tsx";
 import { findIneligibility, type Ineligibility } from "./eligibility.ts";
 
 const ILLUSTRATIONS: Record<Ineligibility, Illustration> = {
@@ -47,9 +47,7 @@ export function EligibilityGate({ needsVerified = false, children }: Eligibility
         title={t(`products.ineligible.${reason}.title`)}
         message={t(`products.ineligible.${reason}.message`)}
       >
-        {reason === "kycRejected" && user.reviewNote !== null && (
-          <Notice tone="neutral" title={t("products.reviewNote")} message={user.reviewNote} />
-        )}
+        {reason === "kycRejected" && <ReviewerNote note={user.reviewNote} />}
       </EmptyState>
     </ScreenBody>
   );

@@ -92,12 +92,12 @@ export function CreditRates({ offer }: { offer: Offer<"credit"> }): ReactNode {
         meaning={t("products.credit.interestMeaning")}
       />
       <TermRow
-        label={t("products.credit.minimumDue")}
+        label={t("creditLine.minimumDue")}
         value={format.percent(MINIMUM_DUE_RATE)}
         meaning={t("products.credit.minimumDueMeaning", { floor: MINIMUM_DUE_FLOOR })}
       />
       <TermRow
-        label={t("products.credit.cashback")}
+        label={t("creditLine.cashback")}
         value={format.percent(offer.cashbackRate)}
         meaning={t("products.credit.cashbackMeaning", { maximum: MONTHLY_CASHBACK_CAP })}
       />

@@ -3,7 +3,6 @@ import type { products as english } from "./text.en.ts";
 
 export const products: Translation<typeof english> = {
   title: "Mga produkto",
-  reviewNote: "Mensahe ng nag-review",
   perMonth: "{{rate, percent}} kada buwan",
   perYear: "{{rate, percent}} kada taon",
   none: "Wala",
@@ -16,7 +15,7 @@ export const products: Translation<typeof english> = {
   },
   product: {
     headline: "Bilhin ngayon, hulugan buwan-buwan",
-    summary: "Humiram ng hanggang {{maximum, limit}} sa partner na tindahan.",
+    summary: "Humiram ng hanggang {{maximum, limit}} sa partner store.",
     highlight: "Mula {{rate, percent}} na buwanang interes",
     downPayment: "{{rate, percent}} na down payment",
     rateNote:
@@ -36,17 +35,15 @@ export const products: Translation<typeof english> = {
     interestFreeMeaning: "Mula pagkabili hanggang sa due date ng buwanang statement nito.",
     interest: "Interes pagkatapos",
     interestMeaning: "Kinukuwenta kada araw, sa hindi pa bayad lang.",
-    minimumDue: "Minimum na bayad",
     minimumDueMeaning:
       "Ng mga biniling hindi pa bayad, at hindi bababa sa {{floor, limit}}, dagdag ang interes kung mayroon.",
-    cashback: "Cashback",
     cashbackMeaning: "Ibinabawas sa utang mo, hanggang {{maximum, limit}} kada buwan.",
     fees: "Annual fee o late fee",
     feesMeaning:
       "Kapag hindi nabayaran sa oras ang minimum, hindi mo magagamit ang line hangga't hindi ito bayad.",
     steps: {
       first: "Isang beses lang mag-apply. Dito namin sasabihin ang limit mo.",
-      second: "Sa partner na tindahan, i-tap ang Gamitin ang credit at ipakita ang code.",
+      second: "Sa partner store, i-tap ang Gamitin ang credit at ipakita ang code.",
       third: "Bayaran nang buo ang bawat statement hanggang due date para walang interes.",
     },
   },
@@ -65,7 +62,7 @@ export const products: Translation<typeof english> = {
     },
   },
   deposit: {
-    headline: "Palaguin ang ipon sa tiyak na rate",
+    headline: "Palaguin ang ipon mo",
     summary: "Mag-ipon mula {{minimum, limit}} sa tiyak na rate.",
     highlight: "Hanggang {{rate, percent}} kada taon",
     tax: "Buwis sa interes",
@@ -80,14 +77,18 @@ export const products: Translation<typeof english> = {
     },
   },
   stores: {
-    find: { product: "Maghanap ng tindahan", credit: "Maghanap ng tindahan", moto: "Maghanap ng dealer" },
+    find: {
+      product: "Maghanap ng partner store",
+      credit: "Maghanap ng partner store",
+      moto: "Maghanap ng dealer",
+    },
     search: "Pangalan o lugar",
     empty: "Walang tugmang tindahan. Bawasan ang mga salita, o lungsod lang ang ilagay.",
   },
   records: {
     title: "Mga record mo",
     loans: "Mga loan mo",
-    loansHint: "Mga iskedyul at certificate",
+    loansHint: "Mga iskedyul at sertipiko",
     loansEmpty: "Dito makikita ang mga loan mo, kahit bayad na.",
     deposits: "Mga time deposit mo",
     depositsHint: "Kasalukuyan at na-withdraw na",
@@ -142,7 +143,7 @@ export const products: Translation<typeof english> = {
       action: "Tingnan ang credit line",
     },
     unfundedDeposit: {
-      title: "May deposit na naghihintay",
+      title: "May depositong naghihintay",
       message: "Pondohan ito o huwag nang ituloy, para makapagbukas ng bago.",
       action: "Tingnan ang time deposit",
     },

@@ -1,13 +1,14 @@
 import type { ProductType } from "@lending/core/api/schemas.ts";
-import { useDraft } from "../../runtime/use-draft.ts";
+import { useIsDraftFieldFilled } from "../../runtime/use-draft.ts";
 import { MOTORCYCLE_LOAN_DRAFT, PRODUCT_LOAN_DRAFT } from "../applications/drafts.ts";
+import { DEPOSIT_DRAFT } from "../deposits/draft.ts";
 
 export function useHasDraft(product: ProductType): boolean {
   const hasDraft: Record<ProductType, boolean> = {
-    product: useDraft(PRODUCT_LOAN_DRAFT).values.priceText !== "",
-    moto: useDraft(MOTORCYCLE_LOAN_DRAFT).values.priceText !== "",
+    product: useIsDraftFieldFilled(PRODUCT_LOAN_DRAFT, "priceText"),
+    moto: useIsDraftFieldFilled(MOTORCYCLE_LOAN_DRAFT, "priceText"),
     credit: false,
-    deposit: false,
+    deposit: useIsDraftFieldFilled(DEPOSIT_DRAFT, "principalText"),
   };
   return hasDraft[product];
 }

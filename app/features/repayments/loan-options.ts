@@ -7,7 +7,7 @@ export type LoanOption = { amount: Centavos } & (
   | { kind: "installment" | "installments"; firstSeq: number; lastSeq: number }
 );
 
-export interface LoanOptions {
+interface LoanOptions {
   targetId: string;
   /** Smallest first, each with a different amount. */
   options: LoanOption[];

@@ -24,7 +24,7 @@ export interface RepayProps {
   checkout: Checkout;
 }
 
-export interface AmountOption {
+interface AmountOption {
   kind: string;
   amount: Centavos;
   label: string;

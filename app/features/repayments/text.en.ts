@@ -105,7 +105,7 @@ export const repayments = {
   reversed: {
     title: "This payment was reversed",
     message: "The money was taken back from us, so it no longer counts toward your balance.",
-    contact: "If you didn't expect this, contact us from Account and give this reference number.",
+    contact: "If you didn't expect this, contact the issuer (see Account) and give this reference number.",
   },
   receipt: {
     title: "Payment received",

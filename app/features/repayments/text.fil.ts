@@ -23,11 +23,11 @@ export const repayments: Translation<typeof english> = {
     installments: "Hulog {{firstSeq}} hanggang {{lastSeq}}",
     totalDue: "Kabuuang due",
     payoff: "Bayaran nang buo ngayon",
-    closesLoan: "Tapos na ang loan",
+    closesLoan: "Matatapos ang loan",
     clearsTotalDue: "Sakop ang lahat ng due ngayon",
     coversPenalty: "Uunahin ang {{penalty, money}} na penalty",
     leavesOutstanding: "{{outstanding, money}} ang matitira",
-    savesInterest: "Tipid na {{interestSaved, money}} sa interes",
+    savesInterest: "Makakatipid ng {{interestSaved, money}} sa interes",
   },
   line: {
     subtitle: "Wala ka pang due. Magagamit mo ulit ang ibabayad mo.",
@@ -69,7 +69,7 @@ export const repayments: Translation<typeof english> = {
   viewAccount: {
     Loan: "Tingnan ang loan",
     CreditLine: "Tingnan ang credit line",
-    Deposit: "Tingnan ang deposit",
+    Deposit: "Tingnan ang deposito",
   },
   pending: {
     title: "Kinukumpirma namin ang bayad mo",
@@ -87,8 +87,8 @@ export const repayments: Translation<typeof english> = {
     confirm: "Oo, kanselahin",
   },
   toast: {
-    failed: "Hindi pumasok ang bayad",
-    cancelled: "Kanselado ang bayad",
+    failed: "Hindi natuloy ang pagbabayad",
+    cancelled: "Kinansela ang pagbabayad",
   },
   tryAgain: "Subukan ulit",
   failed: {
@@ -110,7 +110,7 @@ export const repayments: Translation<typeof english> = {
     title: "Binawi ang bayad na ito",
     message: "Binawi sa amin ang pera, kaya hindi na ito bilang sa balanse mo.",
     contact:
-      "Kung hindi mo ito inaasahan, kontakin kami mula sa Account at ibigay ang reference number na ito.",
+      "Kung hindi mo ito inaasahan, kontakin ang issuer (nasa Account) at ibigay ang reference number na ito.",
   },
   receipt: {
     title: "Natanggap na ang bayad",

@@ -34,7 +34,7 @@ test("acceptance check 11: in airplane mode, Home shows cached balances with a t
 
   await context.setOffline(true);
 
-  await expect(app.getText(/^Offline · last updated 10:0\d AM$/)).toBeVisible();
+  await expect(app.getText(/^Offline · last updated 10:0\d\sAM$/)).toBeVisible();
   await expect(app.getCard("Product loan")).toContainText("₱12,720.00");
   await expect(payButton).toBeDisabled();
   await expect(app.getText("You're offline. Reconnect to continue.")).toBeVisible();

@@ -83,7 +83,7 @@ defineTour("a credit code", async ({ app, page, world, t, openAs, checkScreen })
   async function requestCode() {
     await app.fillField(t("creditLine.use.amount"), "1000");
     await app.tapButton(t("creditLine.use.getCode"));
-    await expect(app.getText(t("creditLine.code.showCashier"))).toBeVisible();
+    await expect(app.getText(t("applications.code.title"))).toBeVisible();
   }
 
   await openAs(luz.customer);
