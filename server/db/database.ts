@@ -1,6 +1,7 @@
 import { trimTrailingZeros } from "@lending/core/rate.ts";
-import { CamelCasePlugin, Kysely, PostgresDialect, sql } from "kysely";
+import { Kysely, PostgresDialect, sql } from "kysely";
 import { Pool, TypeOverrides, types } from "pg";
+import { CamelCaseColumnsPlugin } from "./camel-case-plugin.ts";
 import type { DB } from "./schema.generated.ts";
 
 export type Database = Kysely<DB>;
@@ -41,7 +42,7 @@ export function connectDatabase(
   pool.on("connect", (client) => client.on("error", ignoreConnectionError));
   return new Kysely<DB>({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [new CamelCaseColumnsPlugin()],
   });
 }
 

@@ -30,6 +30,7 @@ create table loans (
 
 create index loans_user on loans (user_id, created_at, id);
 
+-- The free space keeps an updated row on its page, so that no index changes and a schedule stays together.
 create table installments (
   id uuid primary key,
   loan_id uuid not null references loans,
@@ -48,4 +49,4 @@ create table installments (
   paid_on date check ((paid_on is not null) = (status = 'paid')),
 
   unique (loan_id, seq)
-);
+) with (fillfactor = 90);
