@@ -3,21 +3,32 @@ import { createCustomerClient } from "./customer-client.ts";
 import { ApiError, NetworkError } from "./errors.ts";
 
 const UNAUTHORIZED = new ApiError(401, { code: "unauthorized" });
-const NEW_TOKENS = { accessToken: "new-access", refreshToken: "new-refresh" };
+const OLD_EXPIRY_MS = 900_000;
+const OLD_TOKENS = { accessToken: createAccessToken(OLD_EXPIRY_MS), refreshToken: "old-refresh" };
+const NEW_TOKENS = { accessToken: createAccessToken(2 * OLD_EXPIRY_MS), refreshToken: "new-refresh" };
 
-/** A client whose access token has expired. */
-function createExpiredClient(refreshError?) {
+function createAccessToken(expiryMs) {
+  return `header.${Buffer.from(JSON.stringify({ exp: expiryMs / 1000 })).toString("base64url")}.signature`;
+}
+
+/** A client whose access token the server rejects. By default, its clock is too far behind to know that. */
+function createExpiredClient(refreshError?, serverTime = 0) {
   const refresh = vi.fn(() => (refreshError ? Promise.reject(refreshError) : Promise.resolve(NEW_TOKENS)));
   const saveTokens = vi.fn();
   const onRefreshRefused = vi.fn();
-  async function transport(route, _input, accessToken) {
+  const transport = vi.fn(async (route, _input, accessToken) => {
     if (route === "POST /auth/refresh") return refresh();
     if (accessToken !== NEW_TOKENS.accessToken) throw UNAUTHORIZED;
     return "response";
-  }
-  const initialTokens = { accessToken: "old-access", refreshToken: "old-refresh" };
-  const client = createCustomerClient({ transport, initialTokens, saveTokens, onRefreshRefused });
-  return { client, refresh, saveTokens, onRefreshRefused };
+  });
+  const client = createCustomerClient({
+    transport,
+    initialTokens: OLD_TOKENS,
+    saveTokens,
+    getServerTime: () => serverTime,
+    onRefreshRefused,
+  });
+  return { client, transport, refresh, saveTokens, onRefreshRefused };
 }
 
 test("six requests that get 401 together refresh once, and all succeed", async () => {
@@ -30,8 +41,18 @@ test("six requests that get 401 together refresh once, and all succeed", async (
 test("a 401 that arrives after the refresh does not refresh again", async () => {
   const { client, refresh } = createExpiredClient();
   await client.sendRequest("GET /home", {});
-  await client.refreshTokens("old-access");
+  await client.refreshTokens(OLD_TOKENS.accessToken);
   expect(refresh).toHaveBeenCalledOnce();
+});
+
+test("a token that is known to have expired is refreshed before any request", async () => {
+  const { client, transport } = createExpiredClient(undefined, OLD_EXPIRY_MS);
+  await Promise.all([client.sendRequest("GET /home", {}), client.sendRequest("GET /me", {})]);
+  expect(transport.mock.calls.map(([route]) => route)).toEqual([
+    "POST /auth/refresh",
+    "GET /home",
+    "GET /me",
+  ]);
 });
 
 test("rotated tokens are saved", async () => {

@@ -1,4 +1,6 @@
 import type { Tokens } from "@lending/core/api/auth.ts";
+import { SECOND_MS } from "@lending/core/day.ts";
+import { jwtDecode } from "jwt-decode";
 import { findRefusal } from "./errors.ts";
 import type { SendRequest } from "./route-types.ts";
 import type { Transport } from "./transport.ts";
@@ -6,6 +8,8 @@ import type { Transport } from "./transport.ts";
 export interface CustomerClient {
   sendRequest: SendRequest;
   getTokens: () => Tokens;
+  /** Refreshes an expired token first, which spares each request of a launch its 401. */
+  getAccessToken: () => Promise<string>;
   /** Does nothing if `rejectedAccessToken` has been replaced already. Concurrent calls share one request. */
   refreshTokens: (rejectedAccessToken: string) => Promise<void>;
 }
@@ -14,6 +18,8 @@ interface CustomerClientOptions {
   transport: Transport;
   initialTokens: Tokens;
   saveTokens: (tokens: Tokens) => Promise<void>;
+  /** In epoch milliseconds. */
+  getServerTime: () => number;
   /** The server has ended this sign-in. A refresh that fails in any other way does not call this. */
   onRefreshRefused: () => void;
 }
@@ -23,6 +29,7 @@ export function createCustomerClient({
   transport,
   initialTokens,
   saveTokens,
+  getServerTime,
   onRefreshRefused,
 }: CustomerClientOptions): CustomerClient {
   let tokens = initialTokens;
@@ -50,8 +57,14 @@ export function createCustomerClient({
     await pendingRefresh;
   }
 
+  async function getAccessToken(): Promise<string> {
+    const expiresAt = jwtDecode<{ exp: number }>(tokens.accessToken).exp * SECOND_MS;
+    if (getServerTime() >= expiresAt) await refreshTokens(tokens.accessToken);
+    return tokens.accessToken;
+  }
+
   const sendRequest: SendRequest = async (route, input) => {
-    const { accessToken } = tokens;
+    const accessToken = await getAccessToken();
     try {
       return await transport(route, input, accessToken);
     } catch (error) {
@@ -61,5 +74,5 @@ export function createCustomerClient({
     }
   };
 
-  return { sendRequest, getTokens: () => tokens, refreshTokens };
+  return { sendRequest, getTokens: () => tokens, getAccessToken, refreshTokens };
 }

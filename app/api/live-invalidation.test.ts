@@ -1,6 +1,10 @@
 import { InfiniteQueryObserver, QueryObserver } from "@tanstack/react-query";
 import { beforeEach, expect, test, vi } from "vitest";
-import { createEventHandler, invalidateMissedChanges } from "./live-invalidation.ts";
+import {
+  createEventHandler,
+  invalidateAfterHandshake,
+  invalidateMissedChanges,
+} from "./live-invalidation.ts";
 import { createQueryClient, getQueryKey, resetLongLists } from "./query-client.ts";
 
 let queryClient;
@@ -60,15 +64,22 @@ test("an event restarts a first fetch, whose response may predate it", async () 
   expect(queryFn).toHaveBeenCalledTimes(2);
 });
 
+test("catching up at launch does not restart the first read of Home", async () => {
+  const queryFn = vi.fn().mockResolvedValue({});
+  new QueryObserver(queryClient, { queryKey: getQueryKey("GET /home", {}), queryFn }).subscribe(() => {});
+  await invalidateMissedChanges(queryClient, Date.now());
+  expect(queryFn).toHaveBeenCalledOnce();
+});
+
 test("reconnecting reads again what was read before the gap ended", async () => {
   const fetchDues = observeRoute("GET /dues");
-  await invalidateMissedChanges(queryClient, Date.now() + 1);
+  await invalidateAfterHandshake(queryClient, Date.now() + 1);
   expect(fetchDues).toHaveBeenCalledOnce();
 });
 
 test("a loan read during the socket's handshake is not read twice", async () => {
   const fetchLoan = observeRoute("GET /loans/:id");
-  await invalidateMissedChanges(queryClient, Date.now() - 1);
+  await invalidateAfterHandshake(queryClient, Date.now() - 1);
   expect(fetchLoan).not.toHaveBeenCalled();
 });
 
@@ -76,7 +87,7 @@ test.each(["GET /home", "GET /repayments/:id"])(
   "%s read during the socket's handshake is read again",
   async (route) => {
     const fetchRoute = observeRoute(route);
-    await invalidateMissedChanges(queryClient, Date.now() - 1);
+    await invalidateAfterHandshake(queryClient, Date.now() - 1);
     expect(fetchRoute).toHaveBeenCalledOnce();
   },
 );

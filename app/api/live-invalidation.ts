@@ -1,5 +1,5 @@
 import type { LiveEvent } from "@lending/core/api/live.ts";
-import type { QueryClient } from "@tanstack/react-query";
+import type { Query, QueryClient } from "@tanstack/react-query";
 import { invalidateQueries, invalidateResources, matchesResources } from "./query-client.ts";
 import type { Resource } from "./route-types.ts";
 
@@ -42,12 +42,21 @@ export function createEventHandler(queryClient: QueryClient): (event: LiveEvent)
 
 /** Invalidates what may have changed without an event, except what is being read or was read after `missedUntil`. */
 export function invalidateMissedChanges(queryClient: QueryClient, missedUntil: number): Promise<void> {
-  return invalidateQueries(queryClient, ({ queryKey, state }) => {
-    if (matchesResources(queryKey, AWAITED_RESOURCES)) return true;
-    return (
-      matchesResources(queryKey, LIVE_RESOURCES) &&
-      state.fetchStatus === "idle" &&
-      state.dataUpdatedAt < missedUntil
-    );
-  });
+  return invalidateQueries(queryClient, (query) => mayHaveMissedChange(query, missedUntil));
+}
+
+/** Like `invalidateMissedChanges`, and also invalidates all of `AWAITED_RESOURCES`. */
+export function invalidateAfterHandshake(queryClient: QueryClient, missedUntil: number): Promise<void> {
+  return invalidateQueries(
+    queryClient,
+    (query) => matchesResources(query.queryKey, AWAITED_RESOURCES) || mayHaveMissedChange(query, missedUntil),
+  );
+}
+
+function mayHaveMissedChange({ queryKey, state }: Query, missedUntil: number): boolean {
+  return (
+    matchesResources(queryKey, LIVE_RESOURCES) &&
+    state.fetchStatus === "idle" &&
+    state.dataUpdatedAt < missedUntil
+  );
 }

@@ -23,16 +23,27 @@ export function openLiveSocket({
   onEvent,
   onDisconnect,
 }: LiveSocketOptions): () => void {
-  let socket: WebSocket;
+  let socket: WebSocket | undefined;
+  let isStopped = false;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
-  function connectSocket(): void {
+  function startConnecting(): void {
+    client.getAccessToken().then(connectSocket, scheduleReconnect);
+  }
+
+  function scheduleReconnect(): void {
+    if (isStopped) return;
+    reconnectTimer = setTimeout(startConnecting, getBackoffDelay(failureCount));
+    failureCount += 1;
+  }
+
+  function connectSocket(accessToken: string): void {
+    if (isStopped) return;
     const connectStartedAt = Date.now();
     let wasReady = false;
-    const { accessToken } = client.getTokens();
     socket = new WebSocket(`${apiUrl.replace(/^http/, "ws")}/live`);
-    socket.onopen = () => socket.send(JSON.stringify({ token: accessToken }));
+    socket.onopen = () => socket?.send(JSON.stringify({ token: accessToken }));
     socket.onmessage = ({ data }) => {
       const message: LiveMessage = JSON.parse(data);
       if (message.type !== "ready") return onEvent(message);
@@ -42,17 +53,18 @@ export function openLiveSocket({
       wasReady = true;
     };
     socket.onclose = ({ code }) => {
-      reconnectTimer = setTimeout(connectSocket, getBackoffDelay(failureCount));
-      failureCount += 1;
+      scheduleReconnect();
       if (wasReady) onDisconnect();
       // The client handles a refused refresh. After any other failure the next connection tries again.
       if (code === UNAUTHORIZED_CLOSE_CODE) client.refreshTokens(accessToken).catch(() => {});
     };
   }
 
-  connectSocket();
+  startConnecting();
   return () => {
+    isStopped = true;
     clearTimeout(reconnectTimer);
+    if (!socket) return;
     socket.onopen = null;
     socket.onmessage = null;
     socket.onclose = null;

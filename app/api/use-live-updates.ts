@@ -1,6 +1,10 @@
 import { useEffect } from "react";
 import { useRuntime, useSession } from "../runtime/contexts.ts";
-import { createEventHandler, invalidateMissedChanges } from "./live-invalidation.ts";
+import {
+  createEventHandler,
+  invalidateAfterHandshake,
+  invalidateMissedChanges,
+} from "./live-invalidation.ts";
 import { openLiveSocket } from "./live-socket.ts";
 import { useIsInForeground } from "./use-is-in-foreground.ts";
 import { useIsOnline } from "./use-is-online.ts";
@@ -18,7 +22,7 @@ export function useLiveUpdates(): void {
     return openLiveSocket({
       apiUrl,
       client,
-      onEventsMissed: (missedUntil) => void invalidateMissedChanges(queryClient, missedUntil),
+      onEventsMissed: (missedUntil) => void invalidateAfterHandshake(queryClient, missedUntil),
       onEvent: createEventHandler(queryClient),
       // An idle screen sends no request, so nothing else would notice that the server has become unreachable.
       onDisconnect: probeServer,

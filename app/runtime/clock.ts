@@ -5,9 +5,13 @@ import type { Preferences } from "./preferences.ts";
 /** The server's time in epoch milliseconds. */
 export type Clock = StoreApi<{ now: number }>;
 
+export function readServerTime(preferences: StoreApi<Preferences>): number {
+  return Date.now() + preferences.getState().clockOffsetMs;
+}
+
 /** One timer drives every countdown, expiry and change of day in the app. */
 export function startClock(preferences: StoreApi<Preferences>): Clock {
-  const readTime = (): { now: number } => ({ now: Date.now() + preferences.getState().clockOffsetMs });
+  const readTime = (): { now: number } => ({ now: readServerTime(preferences) });
   const clock = createStore(readTime);
   setInterval(() => clock.setState(readTime), SECOND_MS);
   preferences.subscribe(() => clock.setState(readTime));

@@ -41,6 +41,7 @@ interface SessionManagerOptions {
   device: Device;
   plainStorage: PlainStorage;
   transport: Transport;
+  getServerTime: () => number;
   onRequestError: (error: Error) => void;
 }
 
@@ -48,6 +49,7 @@ export function createSessionManager({
   device,
   plainStorage,
   transport,
+  getServerTime,
   onRequestError,
 }: SessionManagerOptions): SessionManager {
   const store = createStore<SessionState>(() => ({ session: null, wasEndedByServer: false }));
@@ -61,6 +63,7 @@ export function createSessionManager({
     const client = createCustomerClient({
       transport,
       initialTokens,
+      getServerTime,
       saveTokens: (tokens) => storage.secure.setItem("tokens", JSON.stringify(tokens)),
       onRefreshRefused: () => {
         if (store.getState().session?.client === client) void closeSession({ wasEndedByServer: true });

@@ -5,7 +5,7 @@ import { ApiError, isServerError, NetworkError } from "../api/errors.ts";
 import type { Device } from "../device.ts";
 import { createLocalization, type Localization } from "../i18n/localization.ts";
 import { showToast } from "../ui/toast.tsx";
-import { type Clock, startClock } from "./clock.ts";
+import { type Clock, readServerTime, startClock } from "./clock.ts";
 import { loadPreferences, type Preferences } from "./preferences.ts";
 import { connectToServer, type ServerConnection } from "./server-connection.ts";
 import { createSessionManager, type SessionManager } from "./session.ts";
@@ -45,6 +45,7 @@ export async function startRuntime(device: Device, apiUrl: string): Promise<Runt
     device,
     plainStorage: AsyncStorage,
     transport: connection.transport,
+    getServerTime: () => readServerTime(preferences),
     onRequestError: handleRequestError,
   });
   // An unreadable secure store must lead to Welcome, and not stop the app from starting.

@@ -28,7 +28,10 @@ export function createAppDriver(page: Page, world: World) {
     const items = {
       "customer.id": customer.id,
       "secret:tokens": JSON.stringify(tokens),
-      preferences: JSON.stringify({ language }),
+      preferences: JSON.stringify({
+        language,
+        clockOffsetMs: world.server.clock.now().getTime() - Date.now(),
+      }),
     };
     // Any file of the export gives access to the origin's storage without starting the app.
     await page.goto(`${process.env.APP_URL}/metadata.json`);
