@@ -6,7 +6,7 @@ import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
 import Coins from "lucide-react-native/icons/coins";
 import Ticket from "lucide-react-native/icons/ticket";
 import Undo2 from "lucide-react-native/icons/undo-2";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { type Destination, getAccountDestination } from "../../navigation/destination.ts";
 import { useOpenDestination } from "../../navigation/use-open-destination.ts";
@@ -25,12 +25,13 @@ interface RowContent {
   destination: Destination;
 }
 
-export function ActivityRow({ item }: { item: ActivityItem }): ReactNode {
+/** Memoized, so that loading a page does not render the visible rows again. */
+export const ActivityRow = memo(function ActivityRow({ item }: { item: ActivityItem }): ReactNode {
   const { t } = useTranslation();
   const openDestination = useOpenDestination();
   const { destination, ...rowProps } = getRowContent(t, item);
   return <ListRow {...rowProps} onPress={() => openDestination(destination)} />;
-}
+});
 
 function getRowContent(t: TFunction, item: ActivityItem): RowContent {
   switch (item.type) {

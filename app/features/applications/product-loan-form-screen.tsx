@@ -2,8 +2,8 @@ import { type PlanQuote, type ProductPlan, quotePlan } from "@lending/core/loan/
 import { MAX_PRODUCT_FINANCED, MIN_FINANCED } from "@lending/core/loan/request.ts";
 import { type Centavos, subtractAmounts, ZERO } from "@lending/core/money.ts";
 import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useEffect } from "react";
-import { useWatch } from "react-hook-form";
+import { memo, type ReactNode, useDeferredValue, useEffect } from "react";
+import { type Control, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useDraftForm } from "../../runtime/use-draft.ts";
 import { Button } from "../../ui/button.tsx";
@@ -39,11 +39,14 @@ function ProductLoanForm({ plans }: { plans: ProductPlan[] }): ReactNode {
     name: ["priceText", "downPaymentText", "planKey"],
   });
   const excess = getExcessPrice(priceText);
+  // Rendering every plan takes several frames on a slow phone, so the typed digit is shown first.
+  const quotedPriceText = useDeferredValue(priceText);
+  const quotedDownPaymentText = useDeferredValue(downPaymentText);
 
   // The fields are valid only in combination, and the form revalidates just the one that was edited.
   useEffect(() => {
     if (isSubmitted) void trigger();
-  }, [isSubmitted, trigger, priceText, downPaymentText, planKey]);
+  }, [isSubmitted, trigger, quotedPriceText, quotedDownPaymentText, planKey]);
 
   function quoteChosenPlan(values: ProductLoanValues): PlanQuote | undefined {
     const chosenPlan = plans.find((plan) => getPlanKey(plan) === values.planKey);
@@ -86,19 +89,41 @@ function ProductLoanForm({ plans }: { plans: ProductPlan[] }): ReactNode {
           hint={t("applications.productForm.downPaymentHint", { excess })}
         />
       )}
-      <ChoiceField
+      <PlanField
         control={control}
-        name="planKey"
-        label={t("applications.productForm.plan")}
-        hint={readAmount(priceText) === undefined ? t("applications.productForm.planHint") : undefined}
-        requiredMessage={t("applications.productForm.planRequired")}
-        options={plans.map((plan) =>
-          toPlanOption(t, plan, quoteTypedAmounts(plan, { priceText, downPaymentText })),
-        )}
+        plans={plans}
+        priceText={quotedPriceText}
+        downPaymentText={quotedDownPaymentText}
       />
     </ScreenBody>
   );
 }
+
+interface PlanFieldProps extends Pick<ProductLoanValues, "priceText" | "downPaymentText"> {
+  control: Control<ProductLoanValues>;
+  plans: ProductPlan[];
+}
+
+const PlanField = memo(function PlanField({
+  control,
+  plans,
+  priceText,
+  downPaymentText,
+}: PlanFieldProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ChoiceField
+      control={control}
+      name="planKey"
+      label={t("applications.productForm.plan")}
+      hint={readAmount(priceText) === undefined ? t("applications.productForm.planHint") : undefined}
+      requiredMessage={t("applications.productForm.planRequired")}
+      options={plans.map((plan) =>
+        toPlanOption(t, plan, quoteTypedAmounts(plan, { priceText, downPaymentText })),
+      )}
+    />
+  );
+});
 
 /** The part of the price that cannot be financed, if there is one. */
 function getExcessPrice(priceText: string): Centavos | undefined {
