@@ -157,3 +157,13 @@ test("a send that timed out counts toward the daily ceiling", async () => {
   await sendOtpRequest(world);
   expect(sendMessage).toHaveBeenCalledOnce();
 });
+
+test("sends that timed out count toward the number's daily codes", async () => {
+  const sendMessage = vi.fn().mockReturnValue(new Promise(() => {}));
+  const world = await createWorldWithSender(sendMessage, { PROVIDER_TIMEOUT_MS: "10", LOG_LEVEL: "silent" });
+  for (let count = 0; count < 10; count += 1) {
+    await sendOtpRequest(world);
+    await world.advanceClock(MINUTE_MS);
+  }
+  expect(await sendOtpRequest(world)).toMatchObject({ code: "otp_daily_limit" });
+});

@@ -45,7 +45,8 @@ export async function requestOtp(context: Context, request: OtpRequest): Promise
   const issuedOtp = await runTransaction(context, (tx) => issueOtp(tx, phone, code));
   const outcome = await sendSms(context, phone, SMS_TEMPLATES[language](code));
   if (outcome === "sent") return;
-  await releaseLimits(context.db, issuedOtp, { mayArrive: outcome === "timed_out" });
+  // After a timeout the text may still arrive, so its code stays valid and counts toward the limits.
+  if (outcome !== "timed_out") await voidOtp(context.db, issuedOtp);
   throw new RefusalError({ code: "sms_unavailable" }, 503);
 }
 
@@ -76,22 +77,11 @@ async function issueOtp(tx: Transaction, phone: string, code: string): Promise<I
   return { phoneHash, issuedAt: tx.now };
 }
 
-/**
- * A failed send costs the number neither a wait nor one of its daily codes. The code is void unless it `mayArrive`,
- * because a working code outside the daily limit would allow extra guesses.
- */
-async function releaseLimits(
-  db: Database,
-  { phoneHash, issuedAt }: IssuedOtp,
-  { mayArrive }: { mayArrive: boolean },
-): Promise<void> {
+/** A code that was not sent costs the number neither a wait nor one of its daily codes. */
+async function voidOtp(db: Database, { phoneHash, issuedAt }: IssuedOtp): Promise<void> {
   await db
     .updateTable("otpChallenges")
-    .set((eb) => ({
-      resendAt: null,
-      issuedCount: eb("issuedCount", "-", 1),
-      codeHash: mayArrive ? eb.ref("codeHash") : null,
-    }))
+    .set((eb) => ({ resendAt: null, issuedCount: eb("issuedCount", "-", 1), codeHash: null }))
     .where("phoneHash", "=", phoneHash)
     .where("issuedAt", "=", issuedAt)
     .execute();
