@@ -123,7 +123,7 @@ export default defineConfig({
       rules: { "node/no-process-env": "off" },
     },
     {
-      files: ["tests/**", "**/*.test.ts", "**/*.test.tsx"],
+      files: ["tests/**", "bench/app/**", "**/*.test.ts", "**/*.test.tsx"],
       rules: {
         "react/rules-of-hooks": "off",
         "typescript/explicit-function-return-type": "off",
