@@ -2,6 +2,7 @@ import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 import { defineConfig } from "@playwright/test";
 import "../support/environment.ts";
+import { WORKER_COUNT } from "../support/worker-count.ts";
 
 const BROWSER_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
 
@@ -23,6 +24,7 @@ export default defineConfig({
   globalSetup: ["../support/global-setup.ts", "./support/serve-app.ts"],
   outputDir: `../../test-results/${process.env.TEST_RUN_ID}`,
   fullyParallel: true,
+  workers: WORKER_COUNT,
   forbidOnly: true,
   retries: 0,
   timeout: 90_000,
