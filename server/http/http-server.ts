@@ -3,7 +3,6 @@ import { maxHeaderSize } from "node:http";
 import compress from "@fastify/compress";
 import { fastify, type FastifyBaseLogger, type FastifyInstance, type FastifyRequest } from "fastify";
 import { validatorCompiler } from "fastify-type-provider-zod";
-import helmet from "helmet";
 import type { Context } from "../context.ts";
 import { createNotFoundError } from "../refusal-error.ts";
 import { addAppVersionCheck } from "./app-version.ts";
@@ -11,6 +10,7 @@ import { addOpenApi } from "./openapi.ts";
 import { sendProblem } from "./problem.ts";
 import { RequestLogController } from "./request-log.ts";
 import { compileSerializer } from "./route-schema.ts";
+import { addSecurityHeaders } from "./security-headers.ts";
 
 const MAX_JSON_BODY_BYTES = 16 * 1024;
 
@@ -19,14 +19,6 @@ const REQUEST_TIMEOUT_MS = 120_000;
 
 /** A smaller response already fits in one packet. */
 const MIN_COMPRESSED_BYTES = 1400;
-
-/**
- * Built once, where @fastify/helmet builds it for every request.
- * upgrade-insecure-requests would break the payment page's links on a server reached over plain HTTP.
- */
-const setSecurityHeaders = helmet({
-  contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-});
 
 /** A Fastify instance with the behaviour that all routes share. */
 export async function createHttpServer(context: Context): Promise<FastifyInstance> {
@@ -59,9 +51,7 @@ export async function createHttpServer(context: Context): Promise<FastifyInstanc
     reply.header("x-server-time", context.clock.now().toISOString());
   });
 
-  server.addHook("onRequest", (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, () => done()),
-  );
+  addSecurityHeaders(server);
   await server.register(compress, {
     encodings: ["gzip"],
     threshold: MIN_COMPRESSED_BYTES,

@@ -1,7 +1,8 @@
 create domain notification_event as jsonb;
 
 create table notifications (
-  user_id uuid not null references users,
+  -- No foreign key: a user is never deleted, and the check was a third of the cost of an insert.
+  user_id uuid not null,
   created_at timestamptz not null,
   id uuid not null,
   event notification_event not null,

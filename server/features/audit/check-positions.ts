@@ -13,13 +13,16 @@ export async function checkPositions(
   const discrepancies: Discrepancy[] = [];
   for (const [kind, productAccounts] of Map.groupBy(accounts, (account) => account.kind)) {
     const states = await loadStates(db, products[kind], productAccounts);
-    discrepancies.push(...states.flatMap((state) => comparePosition(products[kind], state)));
+    for (const [index, account] of productAccounts.entries()) {
+      const state = states[index];
+      if (!state) throw new Error(`No state was loaded for account ${account.id}`);
+      discrepancies.push(...comparePosition(products[kind], account, state));
+    }
   }
   return discrepancies;
 }
 
-function comparePosition(product: Product, state: AccountState): Discrepancy[] {
-  const { account } = state;
+function comparePosition(product: Product, account: AccountRow, state: AccountState): Discrepancy[] {
   const subject = `account ${account.id}`;
   const { posted, ...figures } = toStoredPosition(product, state);
   const discrepancies = [

@@ -2,13 +2,13 @@ import type { AccountPosition, TimedPayment } from "@lending/core/account.ts";
 import { type Day, getLaterDay, toManilaDay } from "@lending/core/day.ts";
 import { isAnyOf } from "../../db/bulk.ts";
 import type { Database } from "../../db/database.ts";
-import type { AccountRow, AccountState, Product } from "./product.ts";
+import type { AccountState, Product } from "./product.ts";
 
 /** Computes each account's position on `today`, or, if `today` is omitted, on the day of its stored position. */
 export async function loadStates<Facts, Position extends AccountPosition>(
   db: Database,
   product: Product<Facts, Position>,
-  accounts: AccountRow[],
+  accounts: AccountState["account"][],
   today?: Day,
 ): Promise<AccountState<Facts, Position>[]> {
   const accountIds = accounts.map((account) => account.id);

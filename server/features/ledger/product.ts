@@ -11,9 +11,23 @@ import type { Transaction } from "../../db/transaction.ts";
 
 export type AccountRow = Selectable<Accounts>;
 
+/** The columns that a position is computed and journaled from. A refresh overwrites most others unread. */
+export const STATE_COLUMNS = [
+  "id",
+  "userId",
+  "issuerId",
+  "kind",
+  "createdAt",
+  "positionDay",
+  "nextChangeDay",
+  "excessPaidOut",
+  "revision",
+  "posted",
+] as const;
+
 /** An account as it was loaded, and the position computed from it. */
 export interface AccountState<Facts = unknown, Position extends AccountPosition = AccountPosition> {
-  account: AccountRow;
+  account: Pick<AccountRow, (typeof STATE_COLUMNS)[number]>;
   facts: Facts;
   payments: TimedPayment[];
   /** The day that `position` is for. */

@@ -7,7 +7,7 @@ import type { Transaction } from "../../db/transaction.ts";
 import type { OwnedRow } from "../../feature.ts";
 import { lockCustomers } from "../customers/lock-customers.ts";
 import { loadStates } from "./load-states.ts";
-import type { AccountState } from "./product.ts";
+import { type AccountState, STATE_COLUMNS } from "./product.ts";
 import { toStoredPosition } from "./stored-position.ts";
 
 /**
@@ -22,7 +22,11 @@ export async function refreshAccounts(
   const userIds = accountKeys.map((key) => key.userId);
   const accountIds = accountKeys.map((key) => key.id);
   await lockCustomers(tx, userIds);
-  const accounts = await tx.db.selectFrom("accounts").selectAll().where(isAnyOf("id", accountIds)).execute();
+  const accounts = await tx.db
+    .selectFrom("accounts")
+    .select(STATE_COLUMNS)
+    .where(isAnyOf("id", accountIds))
+    .execute();
 
   const states: AccountState[] = [];
   for (const [kind, productAccounts] of Map.groupBy(accounts, (account) => account.kind)) {

@@ -14,7 +14,7 @@ import { startRepayment } from "./start-repayment.ts";
 export function addRepaymentRoutes(server: FastifyInstance, context: Context): void {
   // Results that arrive together share a transaction, and so one durable commit.
   const settlePayment = createBatcher<PaymentResult>({
-    maxBatchSize: 100,
+    maxBatchSize: 250,
     maxConcurrency: 2,
     processBatch: (results) => settlePayments(context, results),
   });
