@@ -1,3 +1,4 @@
+import { createHomeLoader } from "@lending/server/features/home/stored-home.ts";
 import { expect, test } from "vitest";
 import { createApprovedApplication } from "../support/applications.ts";
 import { createLineHolder } from "../support/credit-line.ts";
@@ -155,4 +156,17 @@ test("Home and dues hold nothing of another customer's", async () => {
     unreadCount: 0,
   });
   expect(await api.get("/dues")).toEqual({ dues: [] });
+});
+
+test("reads that share a statement each get their own customer's Home", async () => {
+  const world = await createTestWorld();
+  const ana = await createVerifiedCustomer(world, { fullName: "Ana Sampol" });
+  const ben = await createVerifiedCustomer(world, { fullName: "Ben Kunwari" });
+  const homes = await createHomeLoader(world.server.context).loadMany([ben.id, ana.id, ben.id, ben.id]);
+  expect(homes.map((home) => home.fullName)).toEqual([
+    "Ben Kunwari",
+    "Ana Sampol",
+    "Ben Kunwari",
+    "Ben Kunwari",
+  ]);
 });

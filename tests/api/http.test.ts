@@ -52,3 +52,10 @@ test("only a large response is compressed", async () => {
   expect((await api.send("GET", "/openapi.json")).headers.get("content-encoding")).toBe("gzip");
   expect((await api.send("GET", "/health")).headers.get("content-encoding")).toBeNull();
 });
+
+test("a JSON response forbids content sniffing and plain HTTP", async () => {
+  const world = await createTestWorld();
+  const { headers } = await world.api.send("GET", "/home");
+  expect(headers.get("x-content-type-options")).toBe("nosniff");
+  expect(headers.get("strict-transport-security")).toContain("max-age=");
+});

@@ -65,3 +65,9 @@ test("an unknown payment's page is a 404", async () => {
   const world = await createTestWorld();
   expect((await world.api.send("GET", `/pay/${randomUUID()}`)).status).toBe(404);
 });
+
+test("the page forbids framing by another site", async () => {
+  const { repayment } = await createPendingPayment();
+  const { headers } = await fetch(repayment.checkoutUrl);
+  expect(headers.get("content-security-policy")).toContain("frame-ancestors 'self'");
+});
