@@ -16,7 +16,7 @@ beforeEach(() => {
   phone.crashReports = [];
 });
 afterAll(() => app.killProcess());
-afterAll(() => world.close());
+afterAll(() => host.closeWorld(world));
 
 /** Does what React Native does with an uncaught error. Resolves when Raygun has finished with it. */
 async function raiseUncaughtError(error: Error) {

@@ -15,7 +15,7 @@ beforeEach(async () => {
   await signInThroughScreens(app, world, customer.phone);
 });
 afterEach(() => app.killProcess());
-afterAll(() => world.close());
+afterAll(() => host.closeWorld(world));
 
 async function getProfileStatus(accessToken: string) {
   return (await world.api.send("GET", "/me", undefined, { authorization: `Bearer ${accessToken}` })).status;

@@ -20,7 +20,7 @@ beforeAll(async () => {
   app = await launchApp(world, phone);
 });
 afterAll(() => app.killProcess());
-afterAll(() => world.close());
+afterAll(() => host.closeWorld(world));
 
 async function confirmCodeAtTill(amount: number) {
   const code = (await app.findText(CODE_PATTERN)).children.join("").replace(/\s/, "");

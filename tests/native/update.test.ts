@@ -9,7 +9,7 @@ beforeAll(async () => {
   app = await launchApp(world, createPhone());
 });
 afterAll(() => app.killProcess());
-afterAll(() => world.close());
+afterAll(() => host.closeWorld(world));
 
 test("an app older than the server allows links to its own platform's store", async () => {
   await app.fillField("Mobile number", "09171234567");

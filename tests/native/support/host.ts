@@ -1,5 +1,6 @@
 // Node loads this module, and tests reach its exports through the global `host`.
 import { extractText } from "unpdf";
+import type { World } from "../../support/world.ts";
 
 export { approveApplication } from "../../support/applications.ts";
 export { createLineHolder } from "../../support/credit-line.ts";
@@ -17,6 +18,14 @@ export const { fetch } = globalThis;
 
 export async function extractPdfText(bytes: Uint8Array) {
   return (await extractText(new Uint8Array(bytes), { mergePages: true })).text;
+}
+
+/** Node reconnects after an aborted request, and the server would wait for that connection to time out. */
+export function closeWorld(world: World) {
+  const { server } = world.server.http;
+  server.on("connection", (socket) => socket.destroy());
+  server.closeAllConnections();
+  return world.close();
 }
 
 declare global {
