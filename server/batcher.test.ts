@@ -3,7 +3,7 @@ import { createBatcher } from "./batcher.ts";
 
 function createRecordingBatcher() {
   const batches: string[][] = [];
-  const submitItem = createBatcher<string>({
+  const submitItem = createBatcher<string, void>({
     maxBatchSize: 3,
     maxConcurrency: 1,
     processBatch: async (items) => {

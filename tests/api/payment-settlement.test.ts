@@ -1,5 +1,7 @@
 import { createSignedWebhook } from "@lending/dev-server/payments/webhook.ts";
 import { settlePayments } from "@lending/server/features/repayments/settle-payments.ts";
+import { createSettlementQueue } from "@lending/server/features/repayments/settlement-queue.ts";
+import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { findDiscrepancies } from "../support/audit.ts";
 import { readLedgerBalances } from "../support/books.ts";
@@ -108,4 +110,40 @@ test("a signed webhook for an unknown reference is acknowledged and credits noth
   );
   expect(response.status).toBe(204);
   expect(await luz.getLoan()).toEqual(luz.loan);
+});
+
+/** Runs `operation` while another transaction holds the lock of the repayment's customer. */
+function runWithPayerLocked(world, repayment, operation) {
+  return world.db.transaction().execute(async (db) => {
+    await db.selectFrom("users").select("id").where("id", "=", repayment.userId).forNoKeyUpdate().execute();
+    await operation();
+  });
+}
+
+test("payments of a locked customer do not delay another customer's", async () => {
+  const { world, repayment } = await createPendingPayment();
+  const ben = await createBorrower(world);
+  const otherRepayment = await ben.startPayment(2_120_00);
+  const settlePayment = createSettlementQueue(world.server.context);
+  let blockedSettlements;
+  await runWithPayerLocked(world, repayment, async () => {
+    blockedSettlements = Array.from({ length: 5 }, () => settlePayment(toSuccess(repayment)));
+    await settlePayment(toSuccess(otherRepayment));
+    expect((await ben.getLoan()).outstanding).toBe(10_600_00);
+  });
+  await Promise.all(blockedSettlements);
+});
+
+test("a locked customer's payment is credited once the lock is released", async () => {
+  const { world, luz, repayment } = await createPendingPayment();
+  const lockWaitsSql = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  let settlement;
+  await runWithPayerLocked(world, repayment, async () => {
+    settlement = createSettlementQueue(world.server.context)(toSuccess(repayment));
+    await expect
+      .poll(async () => (await lockWaitsSql.execute(world.db)).rows, { timeout: 10_000 })
+      .toHaveLength(1);
+  });
+  await settlement;
+  expect((await luz.getLoan()).outstanding).toBe(10_600_00);
 });

@@ -1,23 +1,16 @@
 import type { FastifyInstance } from "fastify";
-import { createBatcher } from "../../batcher.ts";
 import type { Context } from "../../context.ts";
 import { addRoute } from "../../http/route.ts";
-import type { PaymentResult } from "../../ports.ts";
 import { createUnauthorizedError, RefusalError } from "../../refusal-error.ts";
 import { callProvider } from "./call-provider.ts";
 import { cancelRepayment } from "./cancel-repayment.ts";
 import { renderPaymentPage } from "./payment-page.ts";
 import { readRepayment } from "./read-repayment.ts";
-import { settlePayments } from "./settle-payments.ts";
+import { createSettlementQueue } from "./settlement-queue.ts";
 import { startRepayment } from "./start-repayment.ts";
 
 export function addRepaymentRoutes(server: FastifyInstance, context: Context): void {
-  // Results that arrive together share a transaction, and so one durable commit.
-  const settlePayment = createBatcher<PaymentResult>({
-    maxBatchSize: 250,
-    maxConcurrency: 2,
-    processBatch: (results) => settlePayments(context, results),
-  });
+  const settlePayment = createSettlementQueue(context);
 
   addRoute(server, "POST /repayments", async ({ userId, body, idempotencyKey }) => {
     const id = await startRepayment(context, userId, body, idempotencyKey);

@@ -5,7 +5,7 @@ import { isAnyOf, updateRows } from "../../db/bulk.ts";
 import { runTransaction, type Transaction } from "../../db/transaction.ts";
 import type { OwnedRow } from "../../feature.ts";
 import type { PaymentResult } from "../../ports.ts";
-import { lockCustomers } from "../customers/lock-customers.ts";
+import { type LockConflictPolicy, lockCustomers } from "../customers/lock-customers.ts";
 import { creditPayments, type SucceededPayment } from "./credit-payments.ts";
 import { failRepayments } from "./fail-repayments.ts";
 import type { RepaymentRow } from "./read-repayment.ts";
@@ -15,17 +15,26 @@ type UnsettledRepayment = Pick<
   "id" | "userId" | "accountId" | "product" | "providerRef" | "createdAt"
 >;
 
-/** Applies the provider's results in one transaction. A success outranks a failure and is credited once. */
-export function settlePayments(context: Context, results: PaymentResult[]): Promise<void> {
-  const references = results.map((result) => result.reference);
+/**
+ * Applies the provider's results in one transaction. A success outranks a failure and is credited once.
+ * Returns the references that `conflictPolicy` skipped.
+ */
+export function settlePayments(
+  context: Context,
+  results: PaymentResult[],
+  conflictPolicy: LockConflictPolicy = "wait",
+): Promise<Set<string>> {
+  const references = new Set(results.map((result) => result.reference));
   const successByReference = new Map(
     results.filter((result) => result.status === "succeeded").map((result) => [result.reference, result]),
   );
   return runTransaction(context, async (tx) => {
-    await lockPayers(tx, references, context.logger);
+    const skippedReferences = await lockPayers(tx, references, conflictPolicy, context.logger);
     const succeeded: (SucceededPayment & { paidAt: Date })[] = [];
     const failed: OwnedRow[] = [];
-    for (const repayment of await loadUnsettledRepayments(tx, references)) {
+    for (const repayment of await loadUnsettledRepayments(tx, [
+      ...references.difference(skippedReferences),
+    ])) {
       const success = successByReference.get(repayment.providerRef);
       if (success) {
         const paidAt = capAtNow(success.paidAt, tx.now);
@@ -49,6 +58,7 @@ export function settlePayments(context: Context, results: PaymentResult[]): Prom
     );
     await creditPayments(tx, succeeded);
     await failRepayments(tx, failed, "declined");
+    return skippedReferences;
   });
 }
 
@@ -57,19 +67,27 @@ function capAtNow(instant: Date, now: Date): Date {
   return instant < now ? instant : now;
 }
 
-/** An unknown reference is logged: after a restore from backup, it can be money that was taken and not credited. */
-async function lockPayers(tx: Transaction, references: string[], logger: Logger): Promise<void> {
+/** Returns the references whose customers it did not lock. */
+async function lockPayers(
+  tx: Transaction,
+  references: Set<string>,
+  conflictPolicy: LockConflictPolicy,
+  logger: Logger,
+): Promise<Set<string>> {
   const repayments = await tx.db
     .selectFrom("repayments")
     .select(["userId", "providerRef"])
-    .where(isAnyOf("providerRef", references))
+    .where(isAnyOf("providerRef", [...references]))
     .execute();
   const knownReferences = new Set(repayments.map((repayment) => repayment.providerRef));
-  for (const reference of new Set(references).difference(knownReferences)) {
+  // After a restore from backup, an unknown reference can be money that was taken and not credited.
+  for (const reference of references.difference(knownReferences)) {
     logger.warn({ reference }, "No repayment has the reference of a payment result");
   }
   const userIds = repayments.map((repayment) => repayment.userId);
-  await lockCustomers(tx, userIds);
+  await lockCustomers(tx, userIds, conflictPolicy);
+  const skippedRepayments = repayments.filter(({ userId }) => !tx.lockedUserIds.has(userId));
+  return new Set(skippedRepayments.map((repayment) => repayment.providerRef));
 }
 
 /** The duplicate guard: read under the customers' locks, it omits whatever another transaction has credited. */
