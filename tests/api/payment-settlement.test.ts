@@ -137,7 +137,7 @@ test("payments of a locked customer do not delay another customer's", async () =
 test("a locked customer's payment is credited once the lock is released", async () => {
   const { world, luz, repayment } = await createPendingPayment();
   const lockWaitsSql = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-  let settlement;
+  let settlement = Promise.resolve();
   await runWithPayerLocked(world, repayment, async () => {
     settlement = createSettlementQueue(world.server.context)(toSuccess(repayment));
     await expect
