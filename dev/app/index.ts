@@ -8,6 +8,9 @@ import { tapNotification, tapNotificationBeforeLaunch } from "./notifications.ts
 import { PhoneFrame } from "./phone-frame.tsx";
 import { getState, setSettings } from "./phone-state.ts";
 
+// From localhost the payment iframe is cross-site, and under Playwright it then sometimes stays blank.
+if (location.hostname === "localhost") location.replace(location.href.replace("localhost", "127.0.0.1"));
+
 // The query parameter lets one static export serve many test servers.
 const apiUrl = new URLSearchParams(location.search).get("api") ?? process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error("Expected the server's URL in EXPO_PUBLIC_API_URL or the query parameter `api`");
