@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
+import QRCode from "react-qr-code";
 import { CopyButton } from "./copy-button.tsx";
 import { Stack } from "./layout.tsx";
 import { Caption, Text } from "./text.tsx";
@@ -28,8 +28,9 @@ export function Code({ code, expiresAt }: CodeProps): ReactNode {
         <QRCode
           value={code}
           size={QR_SIZE}
-          color={LIGHT_COLORS.text}
-          backgroundColor={LIGHT_COLORS.surface}
+          level="M"
+          fgColor={LIGHT_COLORS.text}
+          bgColor={LIGHT_COLORS.surface}
         />
       </View>
       <Text variant="figure" align="center" aria-label={code.split("").join(" ")} style={styles.characters}>
