@@ -81,20 +81,34 @@ interface LinkButtonProps {
   /** The full name, where `label` alone is ambiguous: "Change the store" for "Change". */
   accessibleName?: string;
   icon?: LucideIcon;
+  /** Disables the link while offline. */
+  requiresConnection?: boolean;
   onPress: () => unknown;
 }
 
 /** A compact action inside a row or a notice. Its text lines up with the content around it. */
-export function LinkButton({ label, accessibleName, icon, onPress }: LinkButtonProps): ReactNode {
+export function LinkButton({
+  label,
+  accessibleName,
+  icon,
+  requiresConnection = false,
+  onPress,
+}: LinkButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const isDisabled = requiresConnection && !isOnline;
+  const color = isDisabled ? "textMuted" : "action";
   return (
     <Touchable
       aria-label={accessibleName}
+      accessibilityHint={isDisabled ? t("common.offline.actionDisabled") : undefined}
+      disabled={isDisabled}
       pressedBackground="hairline"
       onPress={() => onPress()}
       style={styles.link}
     >
-      {icon && <Icon icon={icon} color="action" size={20} />}
-      <Text variant="strong" color="action">
+      {icon && <Icon icon={icon} color={color} size={20} />}
+      <Text variant="strong" color={color}>
         {label}
       </Text>
     </Touchable>

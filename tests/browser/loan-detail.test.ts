@@ -66,6 +66,17 @@ test("offline, a loan stays readable and cannot be paid", async ({ app, page, wo
   await expect(getInstallment(page, 1)).toContainText("₱2,120.00");
 });
 
+test("offline, an installment's Pay link stays visible and is disabled", async ({ app, page, world }) => {
+  const { customer } = await createBorrower(world);
+  await openLoan(app, customer);
+  const payLink = page.getByRole("button", { name: "Pay installment 1" });
+  await expect(payLink).toBeEnabled();
+
+  await app.setPhoneSettings({ offline: true });
+
+  await expect(payLink).toBeDisabled();
+});
+
 test("a paid loan's certificate stays reachable from Products", async ({ app, page, world }) => {
   const { customer, loan, payLoan } = await createBorrower(world);
   await payLoan(loan.payoff);

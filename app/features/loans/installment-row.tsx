@@ -5,7 +5,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useIsOnline } from "../../api/use-is-online.ts";
 import { LinkButton } from "../../ui/button.tsx";
 import { ExplainedRow } from "../../ui/explained.tsx";
 import { Inline, Split, Stack } from "../../ui/layout.tsx";
@@ -24,7 +23,6 @@ export function InstallmentRow({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const { id, seq, dueDate, status, amountDue, amountPaid, payableToday } = installment;
   const penalty = explainPenalty(loan, installment);
   return (
@@ -36,8 +34,9 @@ export function InstallmentRow({
         </View>
         <Inline gap="md" style={styles.state}>
           <StatusChip status={status} />
-          {payableToday > 0 && isOnline && (
+          {payableToday > 0 && (
             <LinkButton
+              requiresConnection
               label={t("loans.schedule.pay")}
               accessibleName={t("loans.schedule.payInstallment", { seq })}
               onPress={() =>
