@@ -1,5 +1,6 @@
-import { InfiniteQueryObserver, QueryObserver } from "@tanstack/react-query";
-import { beforeEach, expect, test, vi } from "vitest";
+import { HOUR_MS } from "@lending/core/day.ts";
+import { focusManager, InfiniteQueryObserver, QueryObserver } from "@tanstack/react-query";
+import { beforeEach, expect, onTestFinished, test, vi } from "vitest";
 import {
   createEventHandler,
   invalidateAfterHandshake,
@@ -18,19 +19,19 @@ function observeRoute(route) {
   return queryFn;
 }
 
-/** Subscribes to an Activity list of `pageCount` cached pages. Returns its fetch function. */
+/** Subscribes to an Activity list of `pageCount` cached pages. */
 function observeActivity(pageCount) {
   const page = { items: [], nextCursor: "next" };
   const pages = Array.from({ length: pageCount }, () => page);
-  const queryFn = vi.fn().mockResolvedValue(page);
-  new InfiniteQueryObserver(queryClient, {
+  const fetchPage = vi.fn().mockResolvedValue(page);
+  const observer = new InfiniteQueryObserver(queryClient, {
     queryKey: getQueryKey("GET /activity", {}),
-    queryFn,
+    queryFn: fetchPage,
     initialPageParam: "",
     getNextPageParam: ({ nextCursor }) => nextCursor,
     initialData: { pages, pageParams: pages.map(() => "") },
-  }).subscribe(() => {});
-  return queryFn;
+  });
+  return { observer, fetchPage, unsubscribe: observer.subscribe(() => {}) };
 }
 
 async function receiveEvents(...types) {
@@ -93,19 +94,61 @@ test.each(["GET /home", "GET /repayments/:id"])(
 );
 
 test("an event refetches a short list", async () => {
-  const fetchPage = observeActivity(2);
+  const { fetchPage } = observeActivity(2);
   await receiveEvents("account");
   expect(fetchPage).toHaveBeenCalledTimes(2);
 });
 
 test("an event does not refetch a long list that is on screen", async () => {
-  const fetchPage = observeActivity(10);
+  const { fetchPage } = observeActivity(10);
   await receiveEvents("account");
   expect(fetchPage).not.toHaveBeenCalled();
 });
 
 test("resetting a long list refetches only its first two pages", async () => {
-  const fetchPage = observeActivity(10);
+  const { fetchPage } = observeActivity(10);
   await resetLongLists(queryClient);
   expect(fetchPage).toHaveBeenCalledTimes(2);
 });
+
+test("a refresh after a reset reads two pages, though a later page was loading during the reset", async () => {
+  const { observer, fetchPage } = observeActivity(10);
+  fetchPage.mockReturnValueOnce(new Promise(() => {}));
+  void observer.fetchNextPage();
+  await resetLongLists(queryClient);
+  fetchPage.mockClear();
+
+  await observer.refetch();
+
+  expect(fetchPage).toHaveBeenCalledTimes(2);
+});
+
+test("returning to a long list after an hour does not refetch it", async () => {
+  const { observer, fetchPage, unsubscribe } = observeActivity(10);
+  unsubscribe();
+  await vi.advanceTimersByTimeAsync(HOUR_MS);
+
+  observer.subscribe(() => {});
+  await vi.advanceTimersByTimeAsync(1000);
+
+  expect(fetchPage).not.toHaveBeenCalled();
+});
+
+test.each([
+  { pageCount: 2, expectedRequestCount: 2 },
+  { pageCount: 10, expectedRequestCount: 0 },
+])(
+  "resuming the app after an hour sends $expectedRequestCount requests for a list of $pageCount pages",
+  async ({ pageCount, expectedRequestCount }) => {
+    const { fetchPage } = observeActivity(pageCount);
+    queryClient.mount();
+    onTestFinished(() => queryClient.unmount());
+    focusManager.setFocused(false);
+    await vi.advanceTimersByTimeAsync(HOUR_MS);
+
+    focusManager.setFocused(true);
+    await vi.advanceTimersByTimeAsync(1000);
+
+    expect(fetchPage).toHaveBeenCalledTimes(expectedRequestCount);
+  },
+);

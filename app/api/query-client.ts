@@ -30,10 +30,9 @@ export function createQueryClient(onError: (error: Error) => void): QueryClient 
     defaultOptions: {
       queries: {
         // The socket reports changes, so the age of a response is only a fallback.
-        staleTime: 5 * MINUTE_MS,
+        // A long list is never stale, since its refetch costs a request for each page: see `resetLongLists`.
+        staleTime: (query) => (isLongList(query.state.data) ? "static" : 5 * MINUTE_MS),
         gcTime: Infinity,
-        refetchOnWindowFocus: (query) => !isLongList(query.state.data),
-        refetchOnReconnect: (query) => !isLongList(query.state.data),
         // A NetworkError takes the app offline, which pauses the retry until the server answers again.
         retry: (failureCount, error) =>
           error instanceof NetworkError || (isServerError(error) && failureCount < 1),
@@ -82,12 +81,15 @@ export async function invalidateQueries(
  * Truncates and refetches the long lists in use. Invalidation skips them, since a refetch would cost a request
  * for each page and truncation would lose the scroll position. Call this when that position no longer matters.
  */
-export function resetLongLists(queryClient: QueryClient): Promise<void> {
+export async function resetLongLists(queryClient: QueryClient): Promise<void> {
   const longLists = queryClient
     .getQueryCache()
     .findAll({ type: "active", predicate: (query) => isLongList(query.state.data) });
+  const predicate = (query: Query): boolean => longLists.includes(query);
+  // Cancelling a fetch restores the data from before it, which would undo the truncation.
+  await queryClient.cancelQueries({ predicate });
   for (const query of longLists) query.setState({ data: dropLaterPages(query.state.data) });
-  return invalidateQueries(queryClient, (query) => longLists.includes(query));
+  await invalidateQueries(queryClient, predicate);
 }
 
 export function invalidateResources(queryClient: QueryClient, resources: readonly Resource[]): Promise<void> {

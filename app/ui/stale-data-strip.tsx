@@ -16,6 +16,8 @@ import { useAnnouncement } from "./use-announcement.ts";
 
 export interface QueryStatus extends Pick<UseQueryResult, "error" | "dataUpdatedAt"> {
   refetch: () => Promise<unknown>;
+  /** `PagedList` shows this error, with a Retry that reads one page instead of all of them. */
+  isFetchNextPageError?: boolean;
 }
 
 /** Says how old the cached data is, while the app is offline or after a failed refetch. */
@@ -24,7 +26,7 @@ export function StaleDataStrip({ query }: { query: QueryStatus }): ReactNode {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const updatedAt = new Date(query.dataUpdatedAt + useClockOffset());
-  const isVisible = !isOnline || query.error !== null;
+  const isVisible = !isOnline || (query.error !== null && !query.isFetchNextPageError);
   const message = t(isOnline ? "common.refreshFailed" : "common.offline.lastUpdated", { updatedAt });
   useAnnouncement(isVisible ? message : undefined);
   if (!isVisible) return null;

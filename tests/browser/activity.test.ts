@@ -5,6 +5,7 @@ import { type Customer, signIn } from "../support/customers.ts";
 import { overfundDeposit, requestPayout } from "../support/deposits.ts";
 import { createBorrower } from "../support/loans.ts";
 import { startRaffle, visitDaily } from "../support/raffle.ts";
+import type { World } from "../support/world.ts";
 import type { AppDriver } from "./support/app-driver.ts";
 import { test } from "./support/fixtures.ts";
 
@@ -27,6 +28,19 @@ async function scrollUntilVisible(page: Page, target: Locator, stepPixels: numbe
       { intervals: [100] },
     )
     .toBe(true);
+}
+
+/** Scrolls Activity to a page that the server fails. Returns the Retry button at the end of the list. */
+async function failSecondPage(app: AppDriver, page: Page, world: World) {
+  await startRaffle(world);
+  const customer = await signIn(world);
+  await visitDaily(world, customer, 35);
+  await openActivity(app, customer);
+  await getRows(page).first().hover();
+  await app.failApi("/activity");
+  const retryButton = page.getByRole("alert").getByRole("button", { name: "Retry" });
+  await scrollUntilVisible(page, retryButton, 2000);
+  return retryButton;
 }
 
 test("rows are grouped by Manila's day, newest first", async ({ app, page, world }) => {
@@ -119,17 +133,20 @@ test("a row of a type that only a newer server knows is skipped", async ({ app, 
 });
 
 test("a page that fails to load offers Retry at the end of the list", async ({ app, page, world }) => {
-  await startRaffle(world);
-  const customer = await signIn(world);
-  await visitDaily(world, customer, 35);
-  await openActivity(app, customer);
-  await getRows(page).first().hover();
-  await app.failApi("/activity");
-  const retryButton = page.getByRole("alert").getByRole("button", { name: "Retry" });
-  await scrollUntilVisible(page, retryButton, 2000);
+  const retryButton = await failSecondPage(app, page, world);
   await app.restoreApi();
 
   await retryButton.click();
 
   await scrollUntilVisible(page, page.getByRole("heading", { name: "Jan 15" }), 2000);
+});
+
+test("a page that fails to load does not offer to refetch the earlier pages", async ({
+  app,
+  page,
+  world,
+}) => {
+  await failSecondPage(app, page, world);
+
+  await expect(page.getByRole("button", { name: "Retry" })).toHaveCount(1);
 });
