@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "./theme.tsx";
 import { type ColorName, RADIUS, type Tone, TONES } from "./tokens.ts";
@@ -11,14 +11,14 @@ interface IconProps {
 }
 
 /** Decorative: the text beside it, or its control's label, carries the meaning. */
-export function Icon({ icon: Glyph, color = "text", size = 24 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ icon: Glyph, color = "text", size = 24 }: IconProps): ReactNode {
   const { colors, isStacked } = useTheme();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={isStacked ? 24 : size} />
     </View>
   );
-}
+});
 
 export function IconBadge({ icon, tone = "action" }: { icon: LucideIcon; tone?: Tone }): ReactNode {
   const { colors } = useTheme();

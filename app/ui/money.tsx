@@ -1,6 +1,6 @@
 import { formatMoney } from "@lending/core/money-text.ts";
 import { type Centavos, fromPesos } from "@lending/core/money.ts";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { describeAmount } from "../i18n/describe-amount.ts";
@@ -16,7 +16,13 @@ interface MoneyProps extends Pick<TextProps, "variant" | "color" | "align"> {
   isGain?: boolean;
 }
 
-export function Money({ amount, isGain = false, variant = "strong", color, align }: MoneyProps): ReactNode {
+export const Money = memo(function Money({
+  amount,
+  isGain = false,
+  variant = "strong",
+  color,
+  align,
+}: MoneyProps): ReactNode {
   const { t } = useTranslation();
   const { isStacked } = useTheme();
   const isTooWide = variant === "figure" && isStacked && amount >= MIN_WIDE_AMOUNT;
@@ -32,7 +38,7 @@ export function Money({ amount, isGain = false, variant = "strong", color, align
       {sign + formatMoney(amount)}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   amount: { flexShrink: 0, fontVariant: ["tabular-nums"] },

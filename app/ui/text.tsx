@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from "react-native";
 import { useTheme } from "./theme.tsx";
 import { type ColorName, type TextVariant, TYPOGRAPHY } from "./tokens.ts";
@@ -17,7 +17,14 @@ export function useTextStyle(variant: TextVariant, color: ColorName): TextStyle 
   return { color: colors[color], fontSize: fontSize * scale, lineHeight: lineHeight * scale, fontWeight };
 }
 
-export function Text({ variant = "body", color = "text", align, style, ...props }: TextProps): ReactNode {
+/** Memoized, like `Icon` and `Money`, because a key press or a recycled row leaves most of them unchanged. */
+export const Text = memo(function Text({
+  variant = "body",
+  color = "text",
+  align,
+  style,
+  ...props
+}: TextProps): ReactNode {
   const textStyle = useTextStyle(variant, color);
   return (
     <NativeText
@@ -26,7 +33,7 @@ export function Text({ variant = "body", color = "text", align, style, ...props 
       {...props}
     />
   );
-}
+});
 
 /** Secondary text: hints, dates and legal text. */
 export function Caption(props: TextProps): ReactNode {

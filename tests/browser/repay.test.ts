@@ -4,7 +4,7 @@ import { findDiscrepancies } from "../support/audit.ts";
 import { createLineHolder } from "../support/credit-line.ts";
 import { createBorrower } from "../support/loans.ts";
 import { test } from "./support/fixtures.ts";
-import { getPaymentPageButton } from "./support/payment-page.ts";
+import { getPaymentPageButton, readPendingRepayment } from "./support/payment-page.ts";
 
 /** Pays the default loan's installments on their due dates, from February on. */
 async function createPunctualBorrower(world, paidCount) {
@@ -133,4 +133,21 @@ test("each amount for the credit line shows the interest that it would cost", as
     /^Pay off today₱10,890.00/,
     "Other amount",
   ]);
+});
+
+test("a tap on Pay before the preview has updated pays the typed amount", async ({ app, page, world }) => {
+  const { customer } = await createBorrower(world);
+  await app.openAs(customer);
+  await app.tapButton("Pay");
+  await app.chooseOption("Other amount");
+  await app.fillField("Amount", "250");
+
+  // Both happen in one task, so no deferred render can run between them.
+  await page.getByRole("button", { name: "Pay ₱250.00" }).evaluate((payButton: HTMLElement) => {
+    document.execCommand("insertText", false, "0");
+    payButton.click();
+  });
+
+  await expect(getPaymentPageButton(page, "Pay successfully")).toBeVisible();
+  expect((await readPendingRepayment(customer)).amount).toBe(fromPesos(2500));
 });

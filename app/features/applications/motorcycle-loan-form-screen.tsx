@@ -16,6 +16,7 @@ import { useDraftForm } from "../../runtime/use-draft.ts";
 import { Button } from "../../ui/button.tsx";
 import { Card } from "../../ui/card.tsx";
 import { MoneyField, readAmount } from "../../ui/form/money-field.tsx";
+import { useDeferredValues } from "../../ui/form/use-deferred-values.ts";
 import type { ValidationResult } from "../../ui/form/use-field.ts";
 import { ScreenBody } from "../../ui/screen-body.tsx";
 import { Screen } from "../../ui/screen.tsx";
@@ -40,15 +41,16 @@ export function MotorcycleLoanFormScreen(): ReactNode {
 function MotorcycleLoanForm({ monthlyRate }: { monthlyRate: Rate }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { control, handleSubmit, setValue, clearErrors } = useDraftForm(MOTORCYCLE_LOAN_DRAFT);
-  const [priceText, downPaymentText, termMonths] = useWatch({
-    control,
-    name: ["priceText", "downPaymentText", "termMonths"],
-  });
+  const form = useDraftForm(MOTORCYCLE_LOAN_DRAFT);
+  const { control, handleSubmit, setValue, clearErrors } = form;
+  const { priceText, downPaymentText } = useDeferredValues(form);
+  // Not deferred, because the stepper counts from this value.
+  const termMonths = useWatch({ control, name: "termMonths" });
   const price = readAmount(priceText);
-  const request = readValidRequest({ priceText, downPaymentText, termMonths }, monthlyRate);
+  const quotedRequest = readValidRequest({ priceText, downPaymentText, termMonths }, monthlyRate);
 
-  const submitForm = handleSubmit(() => {
+  const submitForm = handleSubmit((values) => {
+    const request = readValidRequest(values, monthlyRate);
     if (request) navigation.navigate("ApplicationReview", { product: "moto", request });
   });
 
@@ -77,9 +79,12 @@ function MotorcycleLoanForm({ monthlyRate }: { monthlyRate: Rate }): ReactNode {
         validate={validateDownPayment}
       />
       <TermPicker termMonths={termMonths} onChange={(value) => setValue("termMonths", value)} />
-      {request ? (
-        <MonthlyPaymentCard label={t("applications.motoForm.estimate")} request={request}>
-          <QuoteTotals quote={quoteLoan(toLoanTerms(request))} downPayment={request.downPayment} />
+      {quotedRequest ? (
+        <MonthlyPaymentCard label={t("applications.motoForm.estimate")} request={quotedRequest}>
+          <QuoteTotals
+            quote={quoteLoan(toLoanTerms(quotedRequest))}
+            downPayment={quotedRequest.downPayment}
+          />
         </MonthlyPaymentCard>
       ) : (
         <Card background="sunken">

@@ -2,13 +2,13 @@ import { type PlanQuote, type ProductPlan, quotePlan } from "@lending/core/loan/
 import { MAX_PRODUCT_FINANCED, MIN_FINANCED } from "@lending/core/loan/request.ts";
 import { type Centavos, subtractAmounts, ZERO } from "@lending/core/money.ts";
 import { useNavigation } from "@react-navigation/native";
-import { memo, type ReactNode, useDeferredValue, useEffect } from "react";
-import { type Control, useWatch } from "react-hook-form";
+import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useDraftForm } from "../../runtime/use-draft.ts";
 import { Button } from "../../ui/button.tsx";
 import { ChoiceField } from "../../ui/form/choice-field.tsx";
 import { MoneyField, readAmount } from "../../ui/form/money-field.tsx";
+import { useDeferredValues } from "../../ui/form/use-deferred-values.ts";
 import type { ValidationResult } from "../../ui/form/use-field.ts";
 import { ScreenBody } from "../../ui/screen-body.tsx";
 import { Screen } from "../../ui/screen.tsx";
@@ -28,25 +28,16 @@ export function ProductLoanFormScreen(): ReactNode {
 function ProductLoanForm({ plans }: { plans: ProductPlan[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const {
-    control,
-    handleSubmit,
-    trigger,
-    formState: { isSubmitted },
-  } = useDraftForm(PRODUCT_LOAN_DRAFT);
-  const [priceText, downPaymentText, planKey] = useWatch({
-    control,
-    name: ["priceText", "downPaymentText", "planKey"],
-  });
+  const form = useDraftForm(PRODUCT_LOAN_DRAFT);
+  const { control, handleSubmit, trigger } = form;
+  const { isSubmitted } = form.formState;
+  const { priceText, downPaymentText, planKey } = useDeferredValues(form);
   const excess = getExcessPrice(priceText);
-  // Rendering every plan takes several frames on a slow phone, so the typed digit is shown first.
-  const quotedPriceText = useDeferredValue(priceText);
-  const quotedDownPaymentText = useDeferredValue(downPaymentText);
 
   // The fields are valid only in combination, and the form revalidates just the one that was edited.
   useEffect(() => {
     if (isSubmitted) void trigger();
-  }, [isSubmitted, trigger, quotedPriceText, quotedDownPaymentText, planKey]);
+  }, [isSubmitted, trigger, priceText, downPaymentText, planKey]);
 
   function quoteChosenPlan(values: ProductLoanValues): PlanQuote | undefined {
     const chosenPlan = plans.find((plan) => getPlanKey(plan) === values.planKey);
@@ -89,41 +80,19 @@ function ProductLoanForm({ plans }: { plans: ProductPlan[] }): ReactNode {
           hint={t("applications.productForm.downPaymentHint", { excess })}
         />
       )}
-      <PlanField
+      <ChoiceField
         control={control}
-        plans={plans}
-        priceText={quotedPriceText}
-        downPaymentText={quotedDownPaymentText}
+        name="planKey"
+        label={t("applications.productForm.plan")}
+        hint={readAmount(priceText) === undefined ? t("applications.productForm.planHint") : undefined}
+        requiredMessage={t("applications.productForm.planRequired")}
+        options={plans.map((plan) =>
+          toPlanOption(t, plan, quoteTypedAmounts(plan, { priceText, downPaymentText })),
+        )}
       />
     </ScreenBody>
   );
 }
-
-interface PlanFieldProps extends Pick<ProductLoanValues, "priceText" | "downPaymentText"> {
-  control: Control<ProductLoanValues>;
-  plans: ProductPlan[];
-}
-
-const PlanField = memo(function PlanField({
-  control,
-  plans,
-  priceText,
-  downPaymentText,
-}: PlanFieldProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <ChoiceField
-      control={control}
-      name="planKey"
-      label={t("applications.productForm.plan")}
-      hint={readAmount(priceText) === undefined ? t("applications.productForm.planHint") : undefined}
-      requiredMessage={t("applications.productForm.planRequired")}
-      options={plans.map((plan) =>
-        toPlanOption(t, plan, quoteTypedAmounts(plan, { priceText, downPaymentText })),
-      )}
-    />
-  );
-});
 
 /** The part of the price that cannot be financed, if there is one. */
 function getExcessPrice(priceText: string): Centavos | undefined {

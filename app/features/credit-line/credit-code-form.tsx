@@ -4,7 +4,7 @@ import { getInterestFreeUntil } from "@lending/core/credit-line/cycle.ts";
 import { checkPurchase } from "@lending/core/credit-line/purchase.ts";
 import { type Centavos, ZERO } from "@lending/core/money.ts";
 import type { ReactNode } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useToday } from "../../api/use-server-time.ts";
 import { useFormat } from "../../i18n/use-format.ts";
@@ -13,6 +13,7 @@ import { Card } from "../../ui/card.tsx";
 import { ErrorNotice } from "../../ui/error-notice.tsx";
 import { ExplainedRow } from "../../ui/explained.tsx";
 import { MoneyField, readAmount } from "../../ui/form/money-field.tsx";
+import { useDeferredValues } from "../../ui/form/use-deferred-values.ts";
 import { Stack } from "../../ui/layout.tsx";
 import { Money } from "../../ui/money.tsx";
 import { Row } from "../../ui/row.tsx";
@@ -30,14 +31,16 @@ interface CreditCodeFormProps {
 
 export function CreditCodeForm({ line, onIssued }: CreditCodeFormProps): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, formState } = useForm({ defaultValues: { amountText: "" } });
-  const amount = readAmount(useWatch({ control, name: "amountText" })) ?? ZERO;
+  const form = useForm({ defaultValues: { amountText: "" } });
+  const { control, handleSubmit, formState } = form;
+  const previewAmount = readAmount(useDeferredValues(form).amountText) ?? ZERO;
   const createCode = useCreateCreditCode();
   const requestUnlock = useCodeUnlock();
   const [, setLatestCode] = useLatestCode();
 
-  const submitAmount = handleSubmit(async () => {
-    if (!(await requestUnlock())) return;
+  const submitAmount = handleSubmit(async ({ amountText }) => {
+    const amount = readAmount(amountText);
+    if (amount === undefined || !(await requestUnlock())) return;
     createCode.mutate(
       { body: { amount } },
       {
@@ -72,7 +75,7 @@ export function CreditCodeForm({ line, onIssued }: CreditCodeFormProps): ReactNo
           autoFocus
         />
         <ErrorNotice error={createCode.error} onRetry={submitAmount} />
-        <PurchasePreview line={line} amount={amount} />
+        <PurchasePreview line={line} amount={previewAmount} />
         <Caption>{t("creditLine.use.howItWorks")}</Caption>
       </Stack>
     </ScreenBody>

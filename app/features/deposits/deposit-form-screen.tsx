@@ -5,7 +5,6 @@ import type { Centavos } from "@lending/core/money.ts";
 import { useNavigation } from "@react-navigation/native";
 import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
-import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useToday } from "../../api/use-server-time.ts";
 import { useDraftForm } from "../../runtime/use-draft.ts";
@@ -13,6 +12,7 @@ import { Button } from "../../ui/button.tsx";
 import type { ChoiceOption } from "../../ui/choice.tsx";
 import { ChoiceField } from "../../ui/form/choice-field.tsx";
 import { MoneyField, readAmount } from "../../ui/form/money-field.tsx";
+import { useDeferredValues } from "../../ui/form/use-deferred-values.ts";
 import { Money } from "../../ui/money.tsx";
 import { ScreenBody } from "../../ui/screen-body.tsx";
 import { Screen } from "../../ui/screen.tsx";
@@ -32,18 +32,20 @@ function DepositForm({ offer }: { offer: Offer<"deposit"> }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const { control, handleSubmit } = useDraftForm(DEPOSIT_DRAFT);
-  const principal = readPrincipal(useWatch({ control, name: "principalText" }));
+  const form = useDraftForm(DEPOSIT_DRAFT);
+  const { control, handleSubmit } = form;
+  const quotedPrincipal = readPrincipal(useDeferredValues(form).principalText);
 
   const termOptions = offer.rates.map(({ termMonths, annualRate }) => ({
     value: termMonths,
     label: t("common.months", { count: termMonths }),
-    ...(principal === undefined
+    ...(quotedPrincipal === undefined
       ? { description: t("deposits.perYear", { annualRate }) }
-      : describeQuote(t, quoteDeposit({ principal, termMonths, annualRate }, today))),
+      : describeQuote(t, quoteDeposit({ principal: quotedPrincipal, termMonths, annualRate }, today))),
   }));
 
-  const openReview = handleSubmit(({ termMonths }) => {
+  const openReview = handleSubmit(({ principalText, termMonths }) => {
+    const principal = readPrincipal(principalText);
     if (principal && termMonths) navigation.navigate("DepositReview", { principal, termMonths });
   });
 

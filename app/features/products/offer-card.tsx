@@ -23,7 +23,6 @@ export function OfferCard({ product, bestRate }: OfferCardProps): ReactNode {
   const { t } = useTranslation();
   const { isStacked } = useTheme();
   const navigation = useNavigation();
-  const hasDraft = useHasDraft(product);
   const Picture = PRODUCT_ILLUSTRATIONS[product];
   return (
     <Card onPress={() => navigation.navigate("Offer", { product })}>
@@ -35,11 +34,16 @@ export function OfferCard({ product, bestRate }: OfferCardProps): ReactNode {
             <Text variant="label" color={bestRate ? "action" : "textMuted"}>
               {bestRate ?? t("products.notOffered.title")}
             </Text>
-            {hasDraft && <StatusChip status="draft" />}
+            <DraftChip product={product} />
           </Stack>
         </Fill>
         {!isStacked && <Picture height={ILLUSTRATION_HEIGHT} />}
       </Inline>
     </Card>
   );
+}
+
+/** A separate component, so that the first key press in a form does not render every offer's illustration again. */
+function DraftChip({ product }: { product: ProductType }): ReactNode {
+  return useHasDraft(product) && <StatusChip status="draft" />;
 }

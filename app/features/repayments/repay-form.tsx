@@ -3,13 +3,14 @@ import { formatAmount } from "@lending/core/money-text.ts";
 import { type Centavos, getMinAmount } from "@lending/core/money.ts";
 import { MIN_PAYMENT, type PaymentAmountRefusal } from "@lending/core/payment.ts";
 import { type ReactNode, useState } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { StackParams } from "../../navigation/params.ts";
 import { Button } from "../../ui/button.tsx";
 import { Choice, type ChoiceOption } from "../../ui/choice.tsx";
 import { ErrorNotice } from "../../ui/error-notice.tsx";
 import { MoneyField, readAmount } from "../../ui/form/money-field.tsx";
+import { useDeferredValues } from "../../ui/form/use-deferred-values.ts";
 import { Stack } from "../../ui/layout.tsx";
 import { Money } from "../../ui/money.tsx";
 import { ScreenBody } from "../../ui/screen-body.tsx";
@@ -63,16 +64,22 @@ export function RepayForm({
   // Until the customer chooses, the selection follows the proposal, which a refetch can change.
   const [chosenKind, setChosenKind] = useState<string>();
   const selectedOption = chosenKind ? options.find(({ kind }) => kind === chosenKind) : proposedOption;
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     defaultValues: { amountText: proposedOption ? "" : formatAmount(proposedAmount) },
   });
-  const typedAmount = readAmount(useWatch({ control, name: "amountText" }));
-  const amount = selectedOption ? selectedOption.amount : typedAmount;
-  const isPayable = amount !== undefined && !checkAmount(amount);
+  const { control, handleSubmit } = form;
+  const previewAmount = readPayableAmount(useDeferredValues(form).amountText);
+  const isPayable = previewAmount !== undefined;
   const minimum = getMinAmount(MIN_PAYMENT, payoff);
 
-  const submitPayment = handleSubmit(() => {
-    if (isPayable) checkout.startCheckout({ ...target, amount });
+  function readPayableAmount(amountText: string): Centavos | undefined {
+    const amount = selectedOption ? selectedOption.amount : readAmount(amountText);
+    return amount === undefined || checkAmount(amount) ? undefined : amount;
+  }
+
+  const submitPayment = handleSubmit(({ amountText }) => {
+    const amount = readPayableAmount(amountText);
+    if (amount !== undefined) checkout.startCheckout({ ...target, amount });
   });
 
   const choices: ChoiceOption<string>[] = options.map((option) => ({
@@ -87,7 +94,7 @@ export function RepayForm({
     <ScreenBody
       footer={
         <Button
-          label={isPayable ? t("repayments.payAmount", { amount }) : t("repayments.pay")}
+          label={isPayable ? t("repayments.payAmount", { amount: previewAmount }) : t("repayments.pay")}
           requiresConnection
           isBusy={checkout.isStarting}
           onPress={submitPayment}
@@ -107,14 +114,16 @@ export function RepayForm({
             control={control}
             name="amountText"
             label={t("repayments.other.fieldLabel")}
-            hint={isPayable ? summarizePreview(amount) : t("repayments.other.hint", { minimum, payoff })}
+            hint={
+              isPayable ? summarizePreview(previewAmount) : t("repayments.other.hint", { minimum, payoff })
+            }
             validate={checkAmount}
             autoFocus={chosenKind === OTHER_KIND}
           />
         )}
       </Stack>
       <ErrorNotice error={checkout.error} onRetry={submitPayment} />
-      {isPayable && renderPreview(amount)}
+      {isPayable && renderPreview(previewAmount)}
       <Caption>{t("repayments.onTimeNote")}</Caption>
     </ScreenBody>
   );
