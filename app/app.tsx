@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, Suspense, use } from "react";
+import { type ReactNode, use } from "react";
 import { I18nextProvider } from "react-i18next";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import type { Device } from "./device.ts";
@@ -24,15 +24,7 @@ function getRuntime({ device, apiUrl }: AppProps): Promise<Runtime> {
 }
 
 export function App(props: AppProps): ReactNode {
-  // The splash screen stays until something renders.
-  return (
-    <Suspense>
-      <StartedApp {...props} />
-    </Suspense>
-  );
-}
-
-function StartedApp(props: AppProps): ReactNode {
+  // Suspends the root, under the splash screen. React would show a Suspense fallback for at least 300 ms.
   const runtime = use(getRuntime(props));
   const { useFontScale } = runtime.device;
   return (

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type ComponentType, type ReactNode, useState } from "react";
+import { type ComponentType, memo, type ReactNode, useMemo, useState } from "react";
 import { useTheme } from "../ui/theme.tsx";
 import type { Screens, StackParams } from "./params.ts";
 
@@ -15,20 +15,23 @@ interface StackNavigatorProps {
 }
 
 export function StackNavigator({ screens, initialRouteNames, children }: StackNavigatorProps): ReactNode {
-  const { colors, isDark, isMotionReduced } = useTheme();
+  const { colors, isDark } = useTheme();
   const [isReady, setIsReady] = useState(false);
-  const theme: Theme = {
-    ...DefaultTheme,
-    dark: isDark,
-    colors: {
-      primary: colors.action,
-      background: colors.canvas,
-      card: colors.surface,
-      text: colors.text,
-      border: colors.hairline,
-      notification: colors.danger,
-    },
-  };
+  const theme = useMemo<Theme>(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {
+        primary: colors.action,
+        background: colors.canvas,
+        card: colors.surface,
+        text: colors.text,
+        border: colors.hairline,
+        notification: colors.danger,
+      },
+    }),
+    [colors, isDark],
+  );
   return (
     <NavigationContainer
       theme={theme}
@@ -36,16 +39,24 @@ export function StackNavigator({ screens, initialRouteNames, children }: StackNa
       initialState={{ routes: initialRouteNames.map((name) => ({ name })) }}
       onReady={() => setIsReady(true)}
     >
-      {/* `Screen` draws the header, because the native one truncates its title at large text. */}
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}
-      >
-        {Object.entries(screens).map(([name, component]) => (
-          // `Screens` has checked each component against its route, which `Object.entries` cannot express.
-          <Stack.Screen key={name} name={name} component={component as ComponentType} />
-        ))}
-      </Stack.Navigator>
+      <StackScreens screens={screens} />
       {isReady && children}
     </NavigationContainer>
   );
 }
+
+/** Memoized like `theme`, so that `isReady` does not render the navigators again before the first frame. */
+const StackScreens = memo(function StackScreens({
+  screens,
+}: Pick<StackNavigatorProps, "screens">): ReactNode {
+  const { isMotionReduced } = useTheme();
+  // `Screen` draws the header, because the native one truncates its title at large text.
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}>
+      {Object.entries(screens).map(([name, component]) => (
+        // `Screens` has checked each component against its route, which `Object.entries` cannot express.
+        <Stack.Screen key={name} name={name} component={component as ComponentType} />
+      ))}
+    </Stack.Navigator>
+  );
+});

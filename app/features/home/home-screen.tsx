@@ -1,5 +1,5 @@
 import type { Home } from "@lending/core/api/home.ts";
-import { type ReactNode, useEffect } from "react";
+import { memo, type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useSession } from "../../runtime/contexts.ts";
 import { Section } from "../../ui/layout.tsx";
@@ -31,7 +31,8 @@ export function HomeScreen(): ReactNode {
   );
 }
 
-function HomeBody({ home }: { home: Home }): ReactNode {
+/** Memoized, because most refetches return the same `home`. */
+const HomeBody = memo(function HomeBody({ home }: { home: Home }): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
   useEffect(() => {
@@ -55,4 +56,4 @@ function HomeBody({ home }: { home: Home }): ReactNode {
       {home.raffle && <RaffleBanner raffle={home.raffle} />}
     </ScreenBody>
   );
-}
+});
