@@ -7,6 +7,7 @@ create domain account_card as jsonb;
 create domain movement_totals as jsonb;
 
 -- One row for each loan, credit line and deposit, with the same id: its stored position.
+-- The free space keeps an updated row on its page, so that most payments change none of its indexes.
 create table accounts (
   id uuid primary key,
   user_id uuid not null references users,
@@ -36,7 +37,10 @@ create table accounts (
 
   attention_at timestamptz,
   failure_count integer not null default 0
-);
+) with (fillfactor = 80);
+
+-- No query filters on these, and ANALYZE would spend most of its time sorting them.
+alter table accounts alter next_due set statistics 0, alter card set statistics 0, alter posted set statistics 0;
 
 create index accounts_user on accounts (user_id);
 create index accounts_unclaimed on accounts (user_id) where excess <> excess_claimed;
@@ -48,7 +52,8 @@ create table account_payments (
   id uuid not null,
   amount centavos not null check (amount > 0),
   effective_at timestamptz not null,
-  primary key (account_id, id)
+  -- An account's payments are months apart in the table, but adjacent in an index that covers them.
+  primary key (account_id, id) include (amount, effective_at)
 );
 
 create type ledger_account as enum (

@@ -15,7 +15,8 @@ create table raffles (
 );
 
 create table raffle_entries (
-  user_id uuid not null references users,
+  -- No foreign key: a user is never deleted.
+  user_id uuid not null,
   created_at timestamptz not null,
   id uuid not null,
   -- No foreign key: every settlement would take a share lock on the same row of raffles.
@@ -25,8 +26,10 @@ create table raffle_entries (
   source_id uuid check ((source_id is null) = (reason = 'login')),
   -- The Manila day whose limit the entry uses. A new product earns one entry ever, so it has none.
   limit_day date check ((limit_day is null) = (reason = 'new_product')),
-  primary key (user_id, created_at, id),
-  constraint raffle_entry_limit unique nulls not distinct (raffle_id, user_id, reason, source_id, limit_day)
+  -- Raffles never overlap, so a range of created_at selects a customer's entries in one raffle.
+  primary key (user_id, created_at, id) include (reason),
+  -- The day precedes the user, so that a day's inserts share a few pages.
+  constraint raffle_entry_limit unique nulls not distinct (raffle_id, limit_day, user_id, reason, source_id)
 );
 
 create table raffle_wins (

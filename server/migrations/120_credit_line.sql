@@ -16,7 +16,7 @@ create table credit_lines (
   -- The stored position.
   used centavos not null default 0 check (used >= 0),
   status credit_line_status not null default 'active'
-);
+) with (fillfactor = 90);
 
 create index credit_lines_user on credit_lines (user_id, opened_at);
 create unique index credit_lines_one_open on credit_lines (user_id) where closed_at is null;
@@ -45,7 +45,8 @@ create table credit_txns (
   cashback centavos not null check (cashback between 0 and original_cashback)
 );
 
-create index credit_txns_line on credit_txns (credit_line_id, posted_at, id);
+-- Covers what a position needs, because a line's purchases are far apart in the table.
+create index credit_txns_line on credit_txns (credit_line_id, posted_at, id) include (amount, original_cashback);
 create index credit_txns_user on credit_txns (user_id, posted_at, id);
 create index credit_txns_cashback on credit_txns (user_id, posted_at, id) where original_cashback > 0;
 
@@ -91,7 +92,7 @@ create table statements (
   status statement_status not null,
   is_notice_sent boolean not null,
   unique (credit_line_id, closed_at)
-);
+) with (fillfactor = 90);
 
 create trigger issued_figures_are_fixed
 before delete or update of period_end, due_date, total_due, minimum_due, payment_ids on statements

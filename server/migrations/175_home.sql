@@ -51,7 +51,10 @@ begin
     'raffle', (
       select json_build_object(
         'id', id, 'drawAt', draw_at, 'topPrize', prizes[1],
-        'entryCount', (select count(*) from raffle_entries where raffle_id = raffles.id and user_id = customer_id)
+        'entryCount', (
+          select count(*) from raffle_entries
+          where user_id = customer_id and starts_at <= created_at and created_at < draw_at
+        )
       )
       from raffles
       where starts_at <= now and now < draw_at

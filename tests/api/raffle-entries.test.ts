@@ -137,6 +137,18 @@ test("each raffle keeps its own entries, even on a day that two share", async ()
   ]);
 });
 
+test("an entry count omits the entries of an earlier raffle", async () => {
+  const world = await createTestWorld();
+  const firstId = await startRaffle(world, { drawAt: "2027-01-15 18:00" });
+  await startRaffle(world, { startsAt: "2027-01-15 18:00" });
+  const luz = await signIn(world);
+  await visitDaily(world, luz, 2);
+
+  expect((await luz.api.get(`/raffle?raffleId=${firstId}`)).entryCount).toBe(1);
+  expect((await luz.api.get("/raffle")).entryCount).toBe(2);
+  expect((await luz.api.get("/home")).raffle.entryCount).toBe(2);
+});
+
 test("entries come in pages, newest first", async () => {
   const world = await createTestWorld();
   await startRaffle(world);

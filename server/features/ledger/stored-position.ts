@@ -2,7 +2,7 @@ import type { Due } from "@lending/core/account.ts";
 import type { AccountCard } from "@lending/core/api/ledger.ts";
 import type { Day } from "@lending/core/day.ts";
 import { getMaxAmount, subtractAmounts, sumAmounts, ZERO } from "@lending/core/money.ts";
-import { getExcess } from "@lending/core/movement.ts";
+import { getExcess, type MovementTotals } from "@lending/core/movement.ts";
 import type { AccountRow, AccountState, Product } from "./product.ts";
 
 export interface StoredPosition extends Pick<
@@ -25,16 +25,21 @@ export function toStoredPosition(product: Product, state: AccountState): StoredP
     card: product.toCard(state),
     excess,
     excessCause: position.excessCause,
-    posted: {
+    posted: omitZeroTotals({
       ...position.movements,
       excess_payout: account.excessPaidOut,
       overpaid_payout: getMaxAmount(ZERO, subtractAmounts(account.excessPaidOut, excess)),
-    },
+    }),
   };
 }
 
 export function isPositionStale(account: Pick<AccountRow, "nextChangeDay">, today: Day): boolean {
   return account.nextChangeDay !== null && account.nextChangeDay <= today;
+}
+
+/** Most kinds are zero, and would be a fifth of the row. */
+function omitZeroTotals(totals: MovementTotals): MovementTotals {
+  return Object.fromEntries(Object.entries(totals).filter(([, total]) => total !== 0));
 }
 
 /** The oldest due. If it is late, its amount covers every late due. */

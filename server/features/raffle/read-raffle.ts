@@ -1,11 +1,11 @@
 import type { Raffle, RaffleEntry } from "@lending/core/api/raffle.ts";
 import type { Page } from "@lending/core/api/schemas.ts";
 import type { RaffleReason } from "@lending/core/raffle.ts";
-import type { Selectable } from "kysely";
+import type { Selectable, SelectQueryBuilder } from "kysely";
 import type { Context } from "../../context.ts";
 import type { Database } from "../../db/database.ts";
 import { paginateQuery, toPage } from "../../db/pagination.ts";
-import type { Raffles } from "../../db/schema.generated.ts";
+import type { DB, Raffles } from "../../db/schema.generated.ts";
 import { createNotFoundError } from "../../refusal-error.ts";
 
 export async function readRaffle(
@@ -17,7 +17,7 @@ export async function readRaffle(
   const raffle = await findStartedRaffle(context, raffleId);
   if (!raffle) throw createNotFoundError();
   const { id, seed, status, startsAt, drawAt } = raffle;
-  const entryCountByReason = await countEntriesByReason(db, id, userId);
+  const entryCountByReason = await countEntriesByReason(db, raffle, userId);
   return {
     ...raffle,
     startsAt: startsAt.toISOString(),
@@ -37,13 +37,13 @@ export async function listRaffleEntries(
 ): Promise<Page<RaffleEntry>> {
   const raffle = await findStartedRaffle(context, raffleId);
   if (!raffle) return { items: [], nextCursor: null };
-  // Raffles never overlap, so the period selects the raffle's entries and keeps the query on the primary key.
-  const query = context.db
-    .selectFrom("raffleEntries")
-    .select(["id", "raffleId", "userId", "reason", "createdAt"])
-    .where("userId", "=", userId)
-    .where("createdAt", ">=", raffle.startsAt)
-    .where("createdAt", "<", raffle.drawAt);
+  const query = selectEntries(context.db, raffle, userId).select([
+    "id",
+    "raffleId",
+    "userId",
+    "reason",
+    "createdAt",
+  ]);
   return toPage(
     await paginateQuery(query, { time: "createdAt", id: "id" }, cursor).execute(),
     ({ createdAt, id }) => ({ time: createdAt, id }),
@@ -63,16 +63,26 @@ function findStartedRaffle(
   return query.executeTakeFirst();
 }
 
+/** Raffles never overlap, so the period selects the raffle's entries and keeps the query on the primary key. */
+function selectEntries(
+  db: Database,
+  { startsAt, drawAt }: Selectable<Raffles>,
+  userId: string,
+): SelectQueryBuilder<DB, "raffleEntries", object> {
+  return db
+    .selectFrom("raffleEntries")
+    .where("userId", "=", userId)
+    .where("createdAt", ">=", startsAt)
+    .where("createdAt", "<", drawAt);
+}
+
 async function countEntriesByReason(
   db: Database,
-  raffleId: string,
+  raffle: Selectable<Raffles>,
   userId: string,
 ): Promise<Record<RaffleReason, number>> {
-  const rows = await db
-    .selectFrom("raffleEntries")
+  const rows = await selectEntries(db, raffle, userId)
     .select(["reason", db.fn.countAll<number>().as("entryCount")])
-    .where("raffleId", "=", raffleId)
-    .where("userId", "=", userId)
     .groupBy("reason")
     .execute();
   const countByReason = { login: 0, repayment: 0, new_product: 0 };
