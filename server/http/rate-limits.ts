@@ -22,11 +22,12 @@ export async function addRateLimits(server: FastifyInstance, limits: Config["rat
   const addressLimiter = server.createRateLimit({ max: limits.perAddress });
   const credentialLimiter = server.createRateLimit({
     max: limits.perCredential,
-    keyGenerator: ({ principal }) => (principal ? getPrincipalId(principal) : "anonymous"),
-    allowList: ["anonymous"],
+    keyGenerator: getCallerKey,
   });
   server.addHook("preParsing", (request) => enforceLimit(addressLimiter, request));
-  server.addHook("preValidation", (request) => enforceLimit(credentialLimiter, request));
+  server.addHook("preValidation", async (request) => {
+    if (request.principal) await enforceLimit(credentialLimiter, request);
+  });
   addCostlyRouteLimit(server, limits);
 }
 
@@ -35,12 +36,15 @@ function addCostlyRouteLimit(server: FastifyInstance, limits: Config["rateLimits
   const limiter = server.createRateLimit({
     timeWindow: HOUR_MS,
     max: ({ principal }) => (principal ? limits.costlyPerCustomer : limits.costlyPerAddress),
-    keyGenerator: ({ routeOptions, principal, ip }) =>
-      `${routeOptions.url} ${principal ? getPrincipalId(principal) : normalizeIP(ip)}`,
+    keyGenerator: (request) => `${request.routeOptions.url} ${getCallerKey(request)}`,
   });
   server.addHook("preHandler", async (request) => {
     if (request.routeOptions.config.isCostly) await enforceLimit(limiter, request);
   });
+}
+
+function getCallerKey({ principal, ip }: FastifyRequest): string {
+  return principal ? getPrincipalId(principal) : normalizeIP(ip);
 }
 
 async function enforceLimit(countRequest: RateLimiter, request: FastifyRequest): Promise<void> {

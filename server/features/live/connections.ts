@@ -38,10 +38,13 @@ export function listConnections(registry: ConnectionRegistry): Connection[] {
   return [...registry.values()].flatMap((connections) => [...connections]);
 }
 
-export function deliverEvent(registry: ConnectionRegistry, { userId, ...event }: CustomerEvent): void {
+export function deliverEvent(
+  registry: ConnectionRegistry,
+  { userId, type, id, status }: CustomerEvent,
+): void {
   for (const { socket, sessionId } of registry.get(userId) ?? []) {
-    if (event.type !== "session") sendMessage(socket, event);
-    else if (event.id === sessionId) socket.close(CLOSE_CODES.unauthorized);
+    if (type !== "session") sendMessage(socket, { type, id, status });
+    else if (id === sessionId) socket.close(CLOSE_CODES.unauthorized);
   }
 }
 

@@ -21,23 +21,23 @@ export async function savePositions(tx: Transaction, states: LoanAccountState[])
   const loanRows = states
     .filter(hasStatusChanged)
     .map(({ facts, position }) => ({ id: facts.id, status: position.status }));
-  const installmentRows = states
-    .flatMap(findChangedInstallments)
-    .map(({ computed: { id, status, amountDue, amountPaid, penalty, paidOn } }) => ({
-      id,
-      status,
-      amountDue,
-      amountPaid,
-      penalty,
-      paidOn,
-    }));
+  const installmentRows: Pick<InstallmentPosition, "id" | (typeof POSITION_COLUMNS)[number]>[] = [];
+  const notifications: NewNotification[] = [];
+  for (const state of states) {
+    for (const { stored, computed } of pairInstallments(state).filter(hasInstallmentChanged)) {
+      const { id, status, amountDue, amountPaid, penalty, paidOn } = computed;
+      installmentRows.push({ id, status, amountDue, amountPaid, penalty, paidOn });
+      if (stored.status === "upcoming" && status === "due")
+        notifications.push(...toDueNotifications(state, id));
+    }
+  }
   await updateRows(tx.db, "loans", loanRows);
   await updateRows(tx.db, "installments", installmentRows);
-  await addNotifications(tx, states.flatMap(listDueNotifications));
+  await addNotifications(tx, notifications);
 }
 
 export function hasUnsavedChanges(state: LoanAccountState): boolean {
-  return hasStatusChanged(state) || findChangedInstallments(state).length > 0;
+  return hasStatusChanged(state) || pairInstallments(state).some(hasInstallmentChanged);
 }
 
 export function pairInstallments({ facts, position }: LoanAccountState): InstallmentPair[] {
@@ -52,19 +52,14 @@ function hasStatusChanged({ facts, position }: LoanAccountState): boolean {
   return facts.status !== position.status;
 }
 
-function findChangedInstallments(state: LoanAccountState): InstallmentPair[] {
-  return pairInstallments(state).filter(({ stored, computed }) =>
-    POSITION_COLUMNS.some((column) => stored[column] !== computed[column]),
-  );
+function hasInstallmentChanged({ stored, computed }: InstallmentPair): boolean {
+  return POSITION_COLUMNS.some((column) => stored[column] !== computed[column]);
 }
 
-function listDueNotifications(state: LoanAccountState): NewNotification[] {
-  const { id: accountId, userId, type: product } = state.facts;
-  const newlyDueIds = pairInstallments(state)
-    .filter(({ stored, computed }) => stored.status === "upcoming" && computed.status === "due")
-    .map(({ stored }) => stored.id);
-  return state.position.dues
-    .filter((due) => newlyDueIds.includes(due.targetId))
+function toDueNotifications({ facts, position }: LoanAccountState, installmentId: string): NewNotification[] {
+  const { id: accountId, userId, type: product } = facts;
+  return position.dues
+    .filter((due) => due.targetId === installmentId)
     .map(({ amount, dueDate }) => ({
       userId,
       event: { type: "installment_due", accountId, product, amount, dueDate },

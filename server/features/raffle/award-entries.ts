@@ -1,6 +1,7 @@
 import { toManilaDay } from "@lending/core/day.ts";
 import { type Selectable, sql } from "kysely";
 import { v7 as uuidv7 } from "uuid";
+import { toRecordSet } from "../../db/bulk.ts";
 import type { RaffleEntries } from "../../db/schema.generated.ts";
 import type { Transaction } from "../../db/transaction.ts";
 import { addNotifications } from "../notifications/add-notifications.ts";
@@ -19,18 +20,18 @@ type AwardedEntry = Pick<Selectable<RaffleEntries>, "userId" | "raffleId" | "rea
  */
 export async function awardRaffleEntries(tx: Transaction, entries: readonly EarnedEntry[]): Promise<void> {
   if (entries.length === 0) return;
-  const records = entries.map(({ userId, reason, sourceId, earnedAt }) => ({
+  const rows = entries.map(({ userId, reason, sourceId, earnedAt }) => ({
     id: uuidv7(),
-    user_id: userId,
+    userId,
     reason,
-    source_id: sourceId,
-    limit_day: reason === "new_product" ? null : toManilaDay(earnedAt),
-    created_at: earnedAt,
+    sourceId,
+    limitDay: reason === "new_product" ? null : toManilaDay(earnedAt),
+    createdAt: earnedAt,
   }));
   const { rows: awardedEntries } = await sql<AwardedEntry>`
     insert into raffle_entries (raffle_id, id, user_id, reason, source_id, limit_day, created_at)
     select raffles.id, earned.id, user_id, reason, source_id, limit_day, created_at
-    from json_populate_recordset(null::raffle_entries, ${JSON.stringify(records)}) as earned
+    from ${toRecordSet("raffleEntries", rows)} as earned
     join raffles on status = 'open' and starts_at <= created_at and created_at < draw_at
     on conflict on constraint raffle_entry_limit do nothing
     returning user_id, raffle_id, reason`.execute(tx.db);
