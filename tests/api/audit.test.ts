@@ -43,6 +43,14 @@ test.each([
   ["a changed deposit", "product_rows", "update time_deposits set status = 'matured'"],
   ["an extra journal entry", "journal", buildJournalInsert("cash", "receivables")],
   ["an entry between the wrong accounts", "journal", buildJournalInsert("cash", "interest_income")],
+  [
+    "offsetting entries under another issuer",
+    "journal",
+    `insert into journal_entries (account_id, revision, kind, issuer_id, debit, credit, amount, posted_at)
+      select account_id, side.revision, kind, gen_random_uuid(), side.debit, side.credit, amount, posted_at
+      from journal_entries, lateral (values (98, debit, credit), (99, credit, debit)) as side(revision, debit, credit)
+      where kind = 'payment'`,
+  ],
   ["a lost credit", "repayments", "delete from account_payments"],
   ["a repayment credited for another amount", "repayments", "update repayments set amount = amount + 1"],
   [

@@ -1,4 +1,6 @@
+import { type Centavos, sumAmounts } from "@lending/core/money.ts";
 import { MOVEMENT_SIDES } from "@lending/core/movement.ts";
+import { sql } from "kysely";
 import { isAnyOf } from "../../db/bulk.ts";
 import type { Database } from "../../db/database.ts";
 import type { JournalEntries } from "../../db/schema.generated.ts";
@@ -7,21 +9,24 @@ import { compareFigures, type Discrepancy } from "./discrepancy.ts";
 
 type Entry = Pick<JournalEntries, "kind" | "debit" | "credit" | "amount">;
 
+const GROUP_COLUMNS = ["accountId", "issuerId", "kind", "debit", "credit"] as const;
+
 /** Each account's journal entries must sum to the totals of its stored position. */
 export async function checkJournal(db: Database, accounts: AccountRow[]): Promise<Discrepancy[]> {
   const accountIds = accounts.map((account) => account.id);
   const entries = await db
     .selectFrom("journalEntries")
-    .select(["accountId", "issuerId", "kind", "debit", "credit", "amount"])
+    .select([...GROUP_COLUMNS, sql<Centavos>`sum(amount)::bigint`.as("amount")])
     .where(isAnyOf("accountId", accountIds))
+    .groupBy(GROUP_COLUMNS)
     .execute();
   const entriesByAccount = Map.groupBy(entries, (entry) => entry.accountId);
   return accounts.flatMap((account) => {
     const accountEntries = entriesByAccount.get(account.id) ?? [];
-    const wrongIssuerCount = accountEntries.filter((entry) => entry.issuerId !== account.issuerId).length;
+    const wrongIssuerEntries = accountEntries.filter((entry) => entry.issuerId !== account.issuerId);
     return compareFigures({ subject: `account ${account.id}`, check: "journal" }, account.posted, {
       ...sumEntries(accountEntries),
-      wrongIssuerCount,
+      wrongIssuerAmount: sumAmounts(wrongIssuerEntries.map((entry) => entry.amount)),
     });
   });
 }
