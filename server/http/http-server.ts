@@ -17,8 +17,8 @@ const MAX_JSON_BODY_BYTES = 16 * 1024;
 /** Long enough to upload a photo over a weak signal. */
 const REQUEST_TIMEOUT_MS = 120_000;
 
-/** A smaller response already fits in one packet. */
-const MIN_COMPRESSED_BYTES = 1400;
+/** Customers pay for each byte, but gzip saves little of a smaller response. */
+const MIN_COMPRESSED_BYTES = 512;
 
 /** A Fastify instance with the behaviour that all routes share. */
 export async function createHttpServer(context: Context): Promise<FastifyInstance> {
