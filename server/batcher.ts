@@ -13,14 +13,13 @@ interface QueueEntry<Item, Result> {
 
 /**
  * Returns a function that submits one item and resolves to the result of its batch.
- * There is no delay: batches form only from items that arrive while another batch runs.
+ * There is no delay: batches form only from items that arrive while every worker is busy.
  */
 export function createBatcher<Item, Result>(
   options: BatcherOptions<Item, Result>,
 ): (item: Item) => Promise<Result> {
   const queue: QueueEntry<Item, Result>[] = [];
-  let runningBatchCount = 0;
-  let runningItemCount = 0;
+  let workerCount = 0;
 
   async function processEntries(entries: QueueEntry<Item, Result>[]): Promise<void> {
     try {
@@ -34,28 +33,15 @@ export function createBatcher<Item, Result>(
     }
   }
 
-  /** Each batch has a fixed cost, so a small one does not start beside a larger one. */
-  function canStartBatch(): boolean {
-    if (queue.length === 0 || runningBatchCount === options.maxConcurrency) return false;
-    return queue.length >= Math.min(runningItemCount, options.maxBatchSize);
-  }
-
-  function startBatches(): void {
-    while (canStartBatch()) void runBatch(queue.splice(0, options.maxBatchSize));
-  }
-
-  async function runBatch(entries: QueueEntry<Item, Result>[]): Promise<void> {
-    runningBatchCount += 1;
-    runningItemCount += entries.length;
-    await processEntries(entries);
-    runningBatchCount -= 1;
-    runningItemCount -= entries.length;
-    startBatches();
+  async function drainQueue(): Promise<void> {
+    workerCount += 1;
+    while (queue.length > 0) await processEntries(queue.splice(0, options.maxBatchSize));
+    workerCount -= 1;
   }
 
   return (item) =>
     new Promise((resolve, reject) => {
       queue.push({ item, resolve, reject });
-      startBatches();
+      if (workerCount < options.maxConcurrency) void drainQueue();
     });
 }

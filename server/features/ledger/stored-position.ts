@@ -37,7 +37,7 @@ export function isPositionStale(account: Pick<AccountRow, "nextChangeDay">, toda
   return account.nextChangeDay !== null && account.nextChangeDay <= today;
 }
 
-/** Most kinds are zero, and would be a fifth of the row. */
+/** Most movement totals are zero, and storing them in `accounts.posted` would only widen the row. */
 function omitZeroTotals(totals: MovementTotals): MovementTotals {
   return Object.fromEntries(Object.entries(totals).filter(([, total]) => total !== 0));
 }

@@ -3,7 +3,8 @@ import type { Context } from "../../context.ts";
 import type { PaymentResult } from "../../ports.ts";
 import { settlePayments } from "./settle-payments.ts";
 
-const MAX_BATCH_SIZE = 250;
+/** A larger batch saves little more of a transaction's fixed cost, and holds its locks for longer. */
+const MAX_BATCH_SIZE = 150;
 
 /**
  * Returns a function that settles one result. Results that arrive together share a transaction, and so one durable
