@@ -123,6 +123,20 @@ test("a refresh after a reset reads two pages, though a later page was loading d
   expect(fetchPage).toHaveBeenCalledTimes(2);
 });
 
+test("an event invalidates a long list that was left while a later page was loading", async () => {
+  const { observer, fetchPage, unsubscribe } = observeActivity(10);
+  fetchPage.mockReturnValueOnce(new Promise(() => {}));
+  void observer.fetchNextPage();
+  unsubscribe();
+  await receiveEvents("account");
+  fetchPage.mockClear();
+
+  observer.subscribe(() => {});
+  await vi.advanceTimersByTimeAsync(1000);
+
+  expect(fetchPage).toHaveBeenCalledTimes(2);
+});
+
 test("returning to a long list after an hour does not refetch it", async () => {
   const { observer, fetchPage, unsubscribe } = observeActivity(10);
   unsubscribe();

@@ -17,6 +17,8 @@ import {
   type ResponseBody,
 } from "./route-types.ts";
 
+type QueryPredicate = (query: Query) => boolean;
+
 /** Searches and pick lists. They are neither persisted nor kept in memory for long. */
 export const LOOKUP_RESOURCES: Resource[] = ["stores", "addresses"];
 
@@ -64,32 +66,26 @@ export function matchesResources(queryKey: QueryKey, resources: readonly Resourc
 }
 
 /** Marks the matching queries stale. Only those that a focused screen shows are refetched now, except long lists. */
-export async function invalidateQueries(
-  queryClient: QueryClient,
-  predicate: (query: Query) => boolean,
-): Promise<void> {
-  for (const query of queryClient.getQueryCache().findAll({ predicate, type: "inactive" })) {
-    query.setState({ data: dropLaterPages(query.state.data) });
-  }
-  const filters = { predicate: (query: Query) => predicate(query) && !isLongList(query.state.data) };
-  // A response in flight may predate the change, and invalidation alone does not restart a first fetch.
-  await queryClient.cancelQueries(filters);
-  await queryClient.invalidateQueries(filters);
+export function invalidateQueries(queryClient: QueryClient, predicate: QueryPredicate): Promise<void> {
+  return restartQueries(queryClient, (query) => predicate(query) && !isLongListInUse(query));
 }
 
 /**
  * Truncates and refetches the long lists in use. Invalidation skips them, since a refetch would cost a request
  * for each page and truncation would lose the scroll position. Call this when that position no longer matters.
  */
-export async function resetLongLists(queryClient: QueryClient): Promise<void> {
-  const longLists = queryClient
-    .getQueryCache()
-    .findAll({ type: "active", predicate: (query) => isLongList(query.state.data) });
-  const predicate = (query: Query): boolean => longLists.includes(query);
-  // Cancelling a fetch restores the data from before it, which would undo the truncation.
-  await queryClient.cancelQueries({ predicate });
-  for (const query of longLists) query.setState({ data: dropLaterPages(query.state.data) });
-  await invalidateQueries(queryClient, predicate);
+export function resetLongLists(queryClient: QueryClient): Promise<void> {
+  return restartQueries(queryClient, isLongListInUse);
+}
+
+async function restartQueries(queryClient: QueryClient, predicate: QueryPredicate): Promise<void> {
+  const queries = new Set(queryClient.getQueryCache().findAll({ predicate }));
+  const filters = { predicate: (query: Query) => queries.has(query) };
+  // A response in flight may predate the change, and invalidation alone does not restart a first fetch.
+  // Cancelling restores the data from before the fetch, so it must precede the truncation.
+  await queryClient.cancelQueries(filters);
+  for (const query of queries) query.setState({ data: dropLaterPages(query.state.data) });
+  await queryClient.invalidateQueries(filters);
 }
 
 export function invalidateResources(queryClient: QueryClient, resources: readonly Resource[]): Promise<void> {
@@ -103,6 +99,10 @@ export function dropLaterPages(data: unknown): unknown {
     pages: data.pages.slice(0, MAX_RETAINED_PAGES),
     pageParams: data.pageParams.slice(0, MAX_RETAINED_PAGES),
   };
+}
+
+function isLongListInUse(query: Query): boolean {
+  return query.isActive() && isLongList(query.state.data);
 }
 
 function isLongList(data: unknown): data is InfiniteData<unknown> {

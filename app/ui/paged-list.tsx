@@ -1,5 +1,5 @@
 import { type UseInfiniteQueryResult, useQueryClient } from "@tanstack/react-query";
-import { type ReactNode, useMemo } from "react";
+import { type ReactNode, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import { resetLongLists } from "../api/query-client.ts";
@@ -27,23 +27,32 @@ export function PagedList<Item>({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const queryClient = useQueryClient();
+  const hasReturnedToStart = useRef(false);
   const items = useMemo(
     () => query.data?.filter((item) => canRenderItem?.(item) ?? true) ?? [],
     [query.data, canRenderItem],
   );
 
   async function fetchNextPage(): Promise<void> {
+    hasReturnedToStart.current = false;
     if (!query.hasNextPage || query.isFetchingNextPage) return;
-    // Fetching a page would cancel a running refetch, and leave the earlier pages out of date.
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    // Fetching a page would cancel a running or paused refetch, and leave the earlier pages out of date.
+    if (query.fetchStatus !== "idle") await query.refetch({ cancelRefetch: false });
     await query.fetchNextPage();
+    // A list that becomes long while it is at its start gets no further `onStartReached`.
+    if (hasReturnedToStart.current) await resetLongLists(queryClient);
+  }
+
+  function handleStartReached(): void {
+    hasReturnedToStart.current = true;
+    void resetLongLists(queryClient);
   }
 
   return (
     <VirtualList
       {...listProps}
       items={items}
-      onStartReached={() => void resetLongLists(queryClient)}
+      onStartReached={handleStartReached}
       onEndReached={() => void fetchNextPage()}
       empty={
         <LoadedSection query={query} skeleton="list">

@@ -121,6 +121,34 @@ test("a long list shows a new row once it is scrolled back to the top", async ({
   await scrollUntilVisible(page, app.getCard("Purchase"), -2000);
 });
 
+test("a list shows a new row though its third page arrived after a return to the top", async ({
+  app,
+  page,
+  world,
+}) => {
+  await startRaffle(world);
+  const { customer, makePurchase } = await createLineHolder(world);
+  await visitDaily(world, customer, 70);
+  await openActivity(app, customer);
+  const firstPage = await customer.api.get("/activity");
+  const secondPage = await customer.api.get(`/activity?cursor=${firstPage.nextCursor}`);
+  const thirdPageUrl = new RegExp(secondPage.nextCursor);
+  const thirdPageRelease = Promise.withResolvers<void>();
+  await page.route(thirdPageUrl, (route) => thirdPageRelease.promise.then(() => route.fallback()));
+  await getRows(page).first().hover();
+  await scrollUntilVisible(page, page.getByRole("heading", { name: "Jan 27" }), 2000);
+  await scrollUntilVisible(page, page.getByRole("heading", { name: "Today" }), -2000);
+  await page.mouse.wheel(0, -10_000);
+  await expect(page.getByRole("heading", { name: "Today" })).toBeInViewport();
+  const thirdPageResponse = page.waitForResponse(thirdPageUrl);
+  thirdPageRelease.resolve();
+  await thirdPageResponse;
+
+  await makePurchase(fromPesos(1000));
+
+  await expect(app.getCard("Purchase")).toBeVisible();
+});
+
 test("a row of a type that only a newer server knows is skipped", async ({ app, page, world }) => {
   const { customer, makePurchase } = await createLineHolder(world);
   await makePurchase(fromPesos(1000));
