@@ -55,6 +55,8 @@ export async function createHttpServer(context: Context): Promise<FastifyInstanc
   await server.register(compress, {
     encodings: ["gzip"],
     threshold: MIN_COMPRESSED_BYTES,
+    // With the default, each response holds a 16 kB buffer until it is garbage collected.
+    zlibOptions: { chunkSize: 2048 },
     globalDecompression: false,
   });
   if (minAppVersion) addAppVersionCheck(server, minAppVersion);
