@@ -93,6 +93,17 @@ test.each(["GET /home", "GET /repayments/:id"])(
   },
 );
 
+test("a fetch that starts while missed changes are being invalidated is not repeated", async () => {
+  const { observer, fetchPage } = observeActivity(1);
+  fetchPage.mockReturnValueOnce(new Promise(() => {}));
+
+  void invalidateMissedChanges(queryClient, Date.now() + 1);
+  void observer.refetch();
+  await vi.advanceTimersByTimeAsync(1000);
+
+  expect(fetchPage).toHaveBeenCalledTimes(1);
+});
+
 test("an event refetches a short list", async () => {
   const { fetchPage } = observeActivity(2);
   await receiveEvents("account");

@@ -75,17 +75,18 @@ export function invalidateQueries(queryClient: QueryClient, predicate: QueryPred
  * for each page and truncation would lose the scroll position. Call this when that position no longer matters.
  */
 export function resetLongLists(queryClient: QueryClient): Promise<void> {
-  return restartQueries(queryClient, isLongListInUse);
+  const longLists = queryClient.getQueryCache().findAll({ predicate: isLongListInUse });
+  return restartQueries(queryClient, (query) => longLists.includes(query));
 }
 
 async function restartQueries(queryClient: QueryClient, predicate: QueryPredicate): Promise<void> {
-  const queries = new Set(queryClient.getQueryCache().findAll({ predicate }));
-  const filters = { predicate: (query: Query) => queries.has(query) };
   // A response in flight may predate the change, and invalidation alone does not restart a first fetch.
   // Cancelling restores the data from before the fetch, so it must precede the truncation.
-  await queryClient.cancelQueries(filters);
-  for (const query of queries) query.setState({ data: dropLaterPages(query.state.data) });
-  await queryClient.invalidateQueries(filters);
+  await queryClient.cancelQueries({ predicate });
+  // Matched again, so that a fetch that began in the meantime is not repeated.
+  for (const query of queryClient.getQueryCache().findAll({ predicate }))
+    query.setState({ data: dropLaterPages(query.state.data) });
+  await queryClient.invalidateQueries({ predicate });
 }
 
 export function invalidateResources(queryClient: QueryClient, resources: readonly Resource[]): Promise<void> {

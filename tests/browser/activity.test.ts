@@ -18,12 +18,16 @@ function getRows(page: Page) {
   return page.getByRole("button", { name: /^(Payment|Purchase|Cashback|Raffle entry)/ });
 }
 
-async function scrollUntilVisible(page: Page, target: Locator, stepPixels: number) {
+function scrollUntilVisible(page: Page, target: Locator, stepPixels: number) {
+  return scrollUntil(page, () => target.isVisible(), stepPixels);
+}
+
+async function scrollUntil(page: Page, isDone: () => boolean | Promise<boolean>, stepPixels: number) {
   await expect
     .poll(
       async () => {
         await page.mouse.wheel(0, stepPixels);
-        return target.isVisible();
+        return isDone();
       },
       { intervals: [100] },
     )
@@ -134,9 +138,14 @@ test("a list shows a new row though its third page arrived after a return to the
   const secondPage = await customer.api.get(`/activity?cursor=${firstPage.nextCursor}`);
   const thirdPageUrl = new RegExp(secondPage.nextCursor);
   const thirdPageRelease = Promise.withResolvers<void>();
-  await page.route(thirdPageUrl, (route) => thirdPageRelease.promise.then(() => route.fallback()));
+  let isThirdPageRequested = false;
+  await page.route(thirdPageUrl, async (route) => {
+    isThirdPageRequested = true;
+    await thirdPageRelease.promise;
+    await route.fallback();
+  });
   await getRows(page).first().hover();
-  await scrollUntilVisible(page, page.getByRole("heading", { name: "Jan 27" }), 2000);
+  await scrollUntil(page, () => isThirdPageRequested, 2000);
   await scrollUntilVisible(page, page.getByRole("heading", { name: "Today" }), -2000);
   await page.mouse.wheel(0, -10_000);
   await expect(page.getByRole("heading", { name: "Today" })).toBeInViewport();
