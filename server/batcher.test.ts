@@ -2,14 +2,15 @@ import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { expect, test } from "vitest";
 import { createBatcher } from "./batcher.ts";
 
-function createRecordingBatcher() {
+function createRecordingBatcher(maxConcurrency = 1) {
   const batches: string[][] = [];
   const submitItem = createBatcher<string, void>({
     maxBatchSize: 3,
-    maxConcurrency: 1,
+    maxConcurrency,
     processBatch: async (items) => {
       batches.push(items);
       if (items.includes("invalid")) throw new Error("invalid item");
+      if (items.includes("stalled")) await new Promise(() => {});
     },
   });
   return { batches, submitItem };
@@ -35,19 +36,11 @@ test("a failing item fails no other item of its batch", async () => {
 });
 
 test("a lone item starts beside a larger batch that has stalled", async () => {
-  const batches: string[][] = [];
-  const submitItem = createBatcher<string, void>({
-    maxBatchSize: 3,
-    maxConcurrency: 2,
-    processBatch: async (items) => {
-      batches.push(items);
-      if (items.length > 1) await new Promise(() => {});
-    },
-  });
-  for (const item of ["a", "b", "c", "d", "e"]) void submitItem(item);
+  const { batches, submitItem } = createRecordingBatcher(2);
+  for (const item of ["a", "b", "c", "d", "stalled"]) void submitItem(item);
   await yieldToEventLoop();
 
   void submitItem("lone");
 
-  expect(batches.slice(-2)).toEqual([["c", "d", "e"], ["lone"]]);
+  expect(batches.slice(-2)).toEqual([["c", "d", "stalled"], ["lone"]]);
 });
